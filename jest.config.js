@@ -1,0 +1,15 @@
+const {
+  createNativeProject,
+  createNodeProject,
+} = require("./test/support/jest-projects");
+
+// The extension selects the project: `.test.ts` runs in plain Node, and
+// `.test.tsx` under both platform presets.
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    createNodeProject(["**/*.test.ts"]),
+    createNativeProject("ios", ["**/*.test.tsx"]),
+    createNativeProject("android", ["**/*.test.tsx"]),
+  ],
+};
