@@ -1,0 +1,38 @@
+const fs = require("node:fs/promises");
+const path = require("node:path");
+const {
+  AndroidConfig,
+  withAndroidManifest,
+  withDangerousMod,
+} = require("expo/config-plugins");
+
+const RESOURCE_NAME = "data_extraction_rules";
+
+function withRulesResource(config) {
+  return withDangerousMod(config, [
+    "android",
+    async (modConfig) => {
+      const outputDirectory = path.join(
+        modConfig.modRequest.platformProjectRoot,
+        "app/src/main/res/xml",
+      );
+      await fs.mkdir(outputDirectory, { recursive: true });
+      await fs.copyFile(
+        path.join(__dirname, "data-extraction-rules.xml"),
+        path.join(outputDirectory, `${RESOURCE_NAME}.xml`),
+      );
+      return modConfig;
+    },
+  ]);
+}
+
+/** From Android 12, `allowBackup: false` no longer stops a device-to-device transfer. */
+module.exports = function withDeviceTransferDisabled(config) {
+  return withAndroidManifest(withRulesResource(config), (modConfig) => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(
+      modConfig.modResults,
+    );
+    application.$["android:dataExtractionRules"] = `@xml/${RESOURCE_NAME}`;
+    return modConfig;
+  });
+};
