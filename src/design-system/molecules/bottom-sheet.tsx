@@ -60,27 +60,24 @@ function VisibleSheet({
       aria-label={title}
       onRequestClose={closeSheet}
     >
-      <Animated.View aria-hidden style={[styles.scrim, scrimOpacity]}>
-        <Pressable
-          testID="sheet-scrim"
-          tabIndex={-1}
-          onPress={closeSheet}
-          style={styles.fill}
-        />
-      </Animated.View>
+      <Animated.View style={[styles.scrim, scrimOpacity]} />
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
         style={styles.container}
       >
+        <Pressable
+          testID="sheet-scrim"
+          accessible={false}
+          tabIndex={-1}
+          onPress={closeSheet}
+          style={[styles.scrimTarget, { minHeight: insets.top + spacing.lg }]}
+        />
         <Animated.View
           onAccessibilityEscape={closeSheet}
           style={[
             styles.sheet,
-            {
-              marginTop: insets.top + spacing.gap,
-              paddingBottom: insets.bottom + spacing.gap,
-            },
+            { paddingBottom: insets.bottom + spacing.gap },
             sheetPosition,
           ]}
         >
@@ -116,13 +113,9 @@ function VisibleSheet({
 
 const createStyles = (colors: ColorTokens) =>
   StyleSheet.create({
-    fill: { flex: 1 },
     scrim: { position: "absolute", inset: 0, backgroundColor: colors.scrim },
-    container: {
-      flex: 1,
-      justifyContent: "flex-end",
-      pointerEvents: "box-none",
-    },
+    container: { flex: 1 },
+    scrimTarget: { flexGrow: 1, outlineStyle: "solid", outlineWidth: 0 },
     sheet: {
       flexShrink: 1,
       borderTopLeftRadius: radii.sheet,

@@ -40,7 +40,9 @@ export function ListRow({
   accessibilityLabel,
 }: ListRowProps): ReactNode {
   const titleMinWidth = useTitleMinWidth();
-  const rowStyle = [styles.row, Boolean(icon || detail) && styles.tallRow];
+  // A trailing control is a full touch target high, so it needs less padding.
+  const isDense = Boolean(trailing) && !icon && !detail;
+  const rowStyle = [styles.row, isDense && styles.denseRow];
   // A value moves under a title that it does not fit beside. A detail or a
   // trailing node makes the text wrap first.
   const flexBasis = detail || trailing ? titleMinWidth : "auto";
@@ -98,9 +100,9 @@ const styles = StyleSheet.create({
     alignItems: "center",
     gap: spacing.gap,
     minHeight: sizes.listRow,
-    paddingVertical: 6,
+    paddingVertical: spacing.gap,
   },
-  tallRow: { paddingVertical: spacing.gap },
+  denseRow: { paddingVertical: spacing.sm },
   columns: {
     flex: 1,
     flexDirection: "row",
