@@ -1,0 +1,58 @@
+import type { ProbeLocation } from "@test/fakes/module/fake-probes";
+import type { ReactNode } from "react";
+import {
+  Chip,
+  ChoiceRow,
+  ControlRow,
+  PanelSection,
+  type SectionProps,
+} from "./panel-controls";
+
+const SHARED_LOCATIONS: [string, ProbeLocation][] = [
+  ["Reservoir", "reservoir"],
+  ["Air", "air"],
+];
+
+export function ProbesSection({ module }: SectionProps): ReactNode {
+  const { probes } = module;
+  return (
+    <PanelSection
+      title="Probes"
+      status={probes.isCalibrating ? "calibrating" : "measuring"}
+    >
+      <ChoiceRow
+        label="pH probe in"
+        options={[...SHARED_LOCATIONS, ["7.00", 7], ["4.00", 4], ["10.00", 10]]}
+        value={probes.getLocation("ph")}
+        onChange={(location) => probes.moveProbe("ph", location)}
+      />
+      <ChoiceRow
+        label="EC probe in"
+        options={[...SHARED_LOCATIONS, ["1.413", 1.413], ["12.88", 12.88]]}
+        value={probes.getLocation("ec")}
+        onChange={(location) => probes.moveProbe("ec", location)}
+      />
+      <ChoiceRow
+        label="pH probe is"
+        options={[
+          ["Healthy", "healthy"],
+          ["Dirty", "dirty"],
+          ["Worn", "worn"],
+          ["Amplified", "amplified"],
+        ]}
+        value={probes.getPhCondition()}
+        onChange={(condition) => probes.setPhCondition(condition)}
+      />
+      <ControlRow label="Drift">
+        <Chip
+          label="pH reads high"
+          onPress={() => probes.miscalibrateProbe("ph")}
+        />
+        <Chip
+          label="EC reads high"
+          onPress={() => probes.miscalibrateProbe("ec")}
+        />
+      </ControlRow>
+    </PanelSection>
+  );
+}
