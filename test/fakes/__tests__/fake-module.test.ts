@@ -98,6 +98,25 @@ it("reads true after a two-point calibration of a worn probe", async () => {
   expect((await readFrameAfter(15_000)).ph).toBeCloseTo(6.12, 1);
 });
 
+it("reboots into the next version after a verified image", async () => {
+  const { module, connection, sendCommand } = await connectModule();
+  const image = Uint8Array.of(1, 2, 3);
+  const sha256 = createHash("sha256").update(image).digest("hex");
+
+  await sendCommand({ cmd: "ota_begin", sizeBytes: image.length, sha256 });
+  await connection.writeWithoutResponse(
+    FIRMWARE_UUIDS.ota,
+    Uint8Array.of(0, 0, 0, 0, ...image),
+  );
+  await sendCommand({ cmd: "ota_end" });
+  await jest.advanceTimersByTimeAsync(5000);
+
+  expect([module.firmwareVersion, module.isConnected]).toEqual([
+    "1.4.2",
+    false,
+  ]);
+});
+
 it("holds no timer after a disconnect", async () => {
   const { connection } = await connectModule();
 

@@ -10,6 +10,10 @@ const COLOR_SCHEMES = ["light", "dark"] as const;
 const TRANSITION_MS = 350;
 const LAYOUT_PASS_COUNT = 3;
 const FRAME_MS = 17;
+/** Hides what a phone does not draw: Expo's reload indicator and the focus ring. */
+const PHONE_STYLE = `
+  .__expo_fast_refresh { display: none !important; }
+  :focus-visible { outline: none !important; }`;
 
 class ScreenshotPage extends PreviewPage {
   /**
@@ -28,6 +32,7 @@ class ScreenshotPage extends PreviewPage {
         await page.screenshot({
           path: `screenshots/${viewport.width}x${viewport.height}/${name}-${colorScheme}.png`,
           animations: "disabled",
+          style: PHONE_STYLE,
         });
       }
     }
