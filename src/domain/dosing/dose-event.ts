@@ -55,3 +55,14 @@ export type DoseEvent = {
 export function getCountedSec(dose: DoseEvent): number {
   return dose.result === "failed" ? dose.requestedSec : dose.actualSec;
 }
+
+/** The fields that follow a dose's run. */
+export type DoseProgress = Pick<DoseEvent, "actualSec" | "result" | "failure">;
+
+export interface DoseRepository {
+  insertDose(dose: DoseEvent): Promise<void>;
+  updateProgress(dose: DoseEvent): Promise<void>;
+  deleteDose(dose: DoseEvent): Promise<void>;
+  /** In reverse order of insertion, which a change of the phone's clock cannot disturb. */
+  listLatestDoses(moduleId: string, limit: number): Promise<DoseEvent[]>;
+}

@@ -14,6 +14,8 @@ export type Reading = {
   ecMv: number | null;
 };
 
+export type SensorValues = Pick<Reading, "ph" | "ecMsCm" | "tempC">;
+
 export const VALUE_FIELDS = { ph: "ph", ec: "ecMsCm", temp: "tempC" } as const;
 
 const STABLE_FIELDS = {
@@ -23,7 +25,7 @@ const STABLE_FIELDS = {
 } as const;
 
 export function getSensorValue(
-  reading: Reading,
+  reading: SensorValues,
   sensor: Sensor,
 ): number | null {
   return reading[VALUE_FIELDS[sensor]];

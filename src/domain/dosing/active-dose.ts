@@ -1,0 +1,96 @@
+import clamp from "lodash/clamp";
+import { MS_PER_SECOND } from "@/domain/common/time";
+import type { PumpReport } from "@/domain/protocol/module-info";
+import type { DoseEvent, DoseProgress } from "./dose-event";
+
+/** `remainingSec` is whole seconds and arrives with some latency. */
+const COUNTDOWN_TOLERANCE_MS = 1500;
+/** A dose that vanishes earlier than this before its end was cut short, by a reboot for example. */
+const EARLY_END_TOLERANCE_MS = 500;
+const OVERRUN_AFTER_MS = 3000;
+
+export type ActiveDose = {
+  dose: DoseEvent;
+  phase: /** The attempt is being stored, or its command has no outcome yet. */
+    | "starting"
+    /** The module confirmed the run. Only this phase has a countdown. */
+    | "running"
+    /** The pump may be running: the command timed out, or the link dropped. */
+    | "unconfirmed";
+  /** The `performance.now()` by which the pump should be off. */
+  endsAtMs: number;
+};
+
+export function getRemainingMs(active: ActiveDose, nowMs: number): number {
+  const requestedMs = active.dose.requestedSec * MS_PER_SECOND;
+  return clamp(active.endsAtMs - nowMs, 0, requestedMs);
+}
+
+function getElapsedSec(active: ActiveDose, nowMs: number): number {
+  const remainingSec = getRemainingMs(active, nowMs) / MS_PER_SECOND;
+  return active.dose.requestedSec - remainingSec;
+}
+
+/** The stored state of a running dose, which stays correct if the app is killed. */
+export function getUnfinishedProgress(
+  active: ActiveDose,
+  nowMs: number,
+): DoseProgress {
+  return {
+    result: "failed",
+    failure: "endNotConfirmed",
+    actualSec: Math.floor(getElapsedSec(active, nowMs)),
+  };
+}
+
+export function getStoppedProgress(
+  active: ActiveDose,
+  nowMs: number,
+): DoseProgress {
+  const actualSec = Math.max(1, Math.round(getElapsedSec(active, nowMs)));
+  return { result: "stopped", failure: null, actualSec };
+}
+
+/**
+ * The result of a running dose that `info` no longer shows. The wall clock also counts,
+ * because `performance.now()` stops while the phone sleeps.
+ */
+export function getEndedProgress(
+  active: ActiveDose,
+  nowMs: number,
+  wallClockMs: number,
+): DoseProgress {
+  const { requestedSec, startedAt } = active.dose;
+  const remainingMs = Math.min(
+    getRemainingMs(active, nowMs),
+    startedAt + requestedSec * MS_PER_SECOND - wallClockMs,
+  );
+  return remainingMs <= EARLY_END_TOLERANCE_MS
+    ? { result: "done", failure: null, actualSec: requestedSec }
+    : getUnfinishedProgress(active, nowMs);
+}
+
+export function getReportedEndMs(
+  dose: DoseEvent,
+  report: PumpReport,
+  nowMs: number,
+): number {
+  const remainingSec = clamp(report.remainingSec, 0, dose.requestedSec);
+  return nowMs + remainingSec * MS_PER_SECOND;
+}
+
+/** Shortens a countdown that fell behind while the phone slept. It never grows, so an overrun is detected. */
+export function correctCountdown(
+  active: ActiveDose,
+  report: PumpReport,
+  nowMs: number,
+): ActiveDose {
+  const endsAtMs = getReportedEndMs(active.dose, report, nowMs);
+  return active.endsAtMs - endsAtMs > COUNTDOWN_TOLERANCE_MS
+    ? { ...active, endsAtMs }
+    : active;
+}
+
+export function isOverrun(active: ActiveDose, requestedAtMs: number): boolean {
+  return requestedAtMs - active.endsAtMs >= OVERRUN_AFTER_MS;
+}

@@ -1,0 +1,16 @@
+export const CALIBRATION_TABLES = `
+CREATE TABLE calibrations (
+  id TEXT PRIMARY KEY,
+  module_id TEXT NOT NULL REFERENCES modules ON DELETE CASCADE,
+  probe TEXT NOT NULL,
+  mode TEXT NOT NULL,
+  points_json TEXT NOT NULL,
+  slope REAL,
+  offset_value REAL,
+  temp_c REAL,
+  slope_percent REAL,
+  completed_at INTEGER NOT NULL,
+  status TEXT NOT NULL
+);
+CREATE INDEX calibrations_by_time ON calibrations (module_id, completed_at, id);
+`;
