@@ -57,7 +57,6 @@ export class ModuleLink {
     state: "idle",
     failure: null,
   }));
-  bleDeviceId: string;
   latestInfo: InfoReply | null = null;
 
   private readonly frames = new Emitter<FrameEvent>();
@@ -70,6 +69,7 @@ export class ModuleLink {
   readonly onInfo = this.infoReplies.addListener;
 
   private readonly reconnectSchedule = new ReconnectSchedule();
+  private bleDeviceId: string;
   private hardwareId: string | null;
   private session: GattSession | null = null;
   private attempt: Promise<boolean> | null = null;
@@ -144,6 +144,13 @@ export class ModuleLink {
     const reply = await this.requestInfo(this.session);
     if (reply) this.publishInfo(reply);
     return reply?.info ?? null;
+  }
+
+  /** Abandons an attempt on the previous id. */
+  setBleDeviceId(bleDeviceId: string): void {
+    if (bleDeviceId === this.bleDeviceId) return;
+    this.bleDeviceId = bleDeviceId;
+    void this.disconnectModule();
   }
 
   /** While true, a dropped link goes straight to `disconnected`, with no retries. */

@@ -22,8 +22,8 @@ export class SavedModules {
     return this.modules.find((module) => module.hardwareId === hardwareId);
   }
 
-  async insertModule(module: Module): Promise<void> {
-    await this.repository.insertModule(module);
+  /** Shows a module that is stored already. */
+  appendModule(module: Module): void {
     this.store.setState({ modules: [...this.modules, module] });
   }
 

@@ -1,0 +1,1 @@
+export const dosing = {} as const;

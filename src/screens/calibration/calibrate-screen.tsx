@@ -1,0 +1,3 @@
+export function CalibrateScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CalibrateShortcut(): null {
+  return null;
+}

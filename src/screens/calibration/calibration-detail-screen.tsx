@@ -1,0 +1,3 @@
+export function CalibrationDetailScreen(): null {
+  return null;
+}

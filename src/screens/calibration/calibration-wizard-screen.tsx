@@ -1,0 +1,3 @@
+export function CalibrationWizardScreen(): null {
+  return null;
+}

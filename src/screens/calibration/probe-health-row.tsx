@@ -1,0 +1,3 @@
+export function ProbeHealthRow(_props: { probe: "ph" | "ec" }): null {
+  return null;
+}

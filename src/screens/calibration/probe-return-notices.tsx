@@ -1,0 +1,3 @@
+export function ProbeReturnNotices(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function DoseLogScreen(): null {
+  return null;
+}

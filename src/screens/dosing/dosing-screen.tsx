@@ -1,0 +1,3 @@
+export function DosingScreen(): null {
+  return null;
+}

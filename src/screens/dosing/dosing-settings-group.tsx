@@ -1,0 +1,3 @@
+export function DosingSettingsGroup(): null {
+  return null;
+}

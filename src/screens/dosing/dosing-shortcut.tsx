@@ -1,0 +1,3 @@
+export function DosingShortcut(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PumpFlowScreen(): null {
+  return null;
+}

@@ -1,0 +1,6 @@
+export function ResetLearningSheet(_props: {
+  visible: boolean;
+  onClose: () => void;
+}): null {
+  return null;
+}

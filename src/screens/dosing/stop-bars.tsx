@@ -1,0 +1,3 @@
+export function StopBars(): null {
+  return null;
+}

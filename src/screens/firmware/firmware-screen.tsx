@@ -1,0 +1,3 @@
+export function FirmwareScreen(): null {
+  return null;
+}

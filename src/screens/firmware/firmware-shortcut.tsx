@@ -1,0 +1,3 @@
+export function FirmwareShortcut(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PurgeNotice(): null {
+  return null;
+}

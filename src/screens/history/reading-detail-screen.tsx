@@ -1,0 +1,3 @@
+export function ReadingDetailScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ReadingLogGroup(): null {
+  return null;
+}

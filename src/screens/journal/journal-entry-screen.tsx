@@ -1,0 +1,3 @@
+export function JournalEntryScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function CropPickerScreen(): null {
+  return null;
+}

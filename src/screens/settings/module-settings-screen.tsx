@@ -1,0 +1,3 @@
+export function ModuleSettingsScreen(): null {
+  return null;
+}

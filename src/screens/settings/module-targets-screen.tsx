@@ -1,0 +1,3 @@
+export function ModuleTargetsScreen(): null {
+  return null;
+}
