@@ -33,6 +33,7 @@ function createNodeProject(testMatch) {
     displayName: "node",
     testEnvironment: "node",
     testMatch,
+    transform: { "\\.(m?js|tsx?)$": "babel-jest" },
     moduleNameMapper: sourcePaths,
   };
 }
@@ -44,6 +45,7 @@ function createNativeProject(platform, testMatch) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch,
+    transform: { "\\.mjs$": "babel-jest" },
     setupFiles: ["react-native-gesture-handler/jestSetup"],
     setupFilesAfterEnv: ["<rootDir>/test/support/native-setup.js"],
     moduleNameMapper: {

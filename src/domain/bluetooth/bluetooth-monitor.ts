@@ -31,6 +31,11 @@ export class BluetoothMonitor {
     return this.applyPermission(this.permissions.requestAccess());
   }
 
+  /** Does nothing before the first check, which on iOS would raise the permission prompt. */
+  recheckBluetooth(): void {
+    if (this.removeStateListener) void this.checkBluetooth();
+  }
+
   dispose(): void {
     this.removeStateListener?.();
   }

@@ -77,7 +77,9 @@ export class ModuleConnections {
     for (const link of this.links.keys()) {
       link.handleAppStateChange(isForeground);
     }
-    if (isForeground && this.isStarted) void this.connectSavedModules();
+    if (!isForeground) return;
+    if (this.isStarted) void this.connectSavedModules();
+    else this.bluetooth.recheckBluetooth();
   }
 
   private handleProblemChange(problem: BluetoothProblem | null): void {

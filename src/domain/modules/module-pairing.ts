@@ -30,6 +30,10 @@ export class ModulePairing {
   async connectCandidate(bleDeviceId: string): Promise<string | null> {
     const { connections, savedModules } = this.options;
     this.cancelPairing();
+    // Connecting a second time would drop the saved module's own link on Android.
+    const saved = savedModules.findByBleDeviceId(bleDeviceId);
+    if (saved) return saved.hardwareId;
+
     const link = connections.createLink({ bleDeviceId, hardwareId: null });
     this.link = link;
     this.store.setState({ phase: "connecting", bleDeviceId }, true);
@@ -62,7 +66,9 @@ export class ModulePairing {
       throw new Error(`phase must be "naming", got "${state.phase}"`);
     }
     const { hardwareId, firmwareVersion, relayStates } = state.info;
-    await this.options.addModule(
+    // Released first, so that leaving the screen during the write cannot close a saved module's link.
+    this.link = null;
+    const adding = this.options.addModule(
       {
         hardwareId,
         bleDeviceId: state.bleDeviceId,
@@ -76,8 +82,13 @@ export class ModulePairing {
       },
       link,
     );
-    this.link = null;
-    this.store.setState({ phase: "idle" }, true);
+    try {
+      await adding;
+    } catch (error) {
+      if (this.store.getState() === state) this.link = link;
+      else void this.options.connections.removeLink(link);
+      throw error;
+    }
     return hardwareId;
   }
 

@@ -47,8 +47,7 @@ export class ModuleScanner {
 
   /** Starts a 15 s scan. It stays `idle` while the Bluetooth monitor reports a problem. */
   async scanModules(): Promise<void> {
-    this.stopScan("idle");
-    this.store.setState({ advertisements: [] });
+    this.resetScan();
     const requestCount = this.requestCount;
     const problem = await this.bluetooth.checkBluetooth();
     if (problem || requestCount !== this.requestCount) return;
@@ -67,6 +66,11 @@ export class ModuleScanner {
     this.stopRadioScan?.();
     this.stopRadioScan = null;
     this.store.setState({ phase });
+  }
+
+  resetScan(): void {
+    this.stopScan("idle");
+    this.store.setState({ advertisements: [] });
   }
 
   private delayScan(waitMs: number): void {

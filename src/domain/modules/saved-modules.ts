@@ -22,6 +22,10 @@ export class SavedModules {
     return this.modules.find((module) => module.hardwareId === hardwareId);
   }
 
+  findByBleDeviceId(bleDeviceId: string): Module | undefined {
+    return this.modules.find((module) => module.bleDeviceId === bleDeviceId);
+  }
+
   /** Shows a module that is stored already. */
   appendModule(module: Module): void {
     this.store.setState({ modules: [...this.modules, module] });

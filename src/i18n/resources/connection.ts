@@ -11,7 +11,7 @@ export const connection = {
   failure: {
     permissionDenied: {
       title: "Bluetooth access is needed",
-      body: "Tankside can only find and talk to your module over Bluetooth. Allow it in your phone's settings.",
+      body: "Tankside can only find and talk to your module over Bluetooth.",
     },
     permissionBlocked: {
       title: "Bluetooth access is needed",

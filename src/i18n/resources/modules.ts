@@ -1,1 +1,81 @@
-export const modules = {} as const;
+export const modules = {
+  appName: "Tankside",
+  tabs: {
+    Dashboard: "Dashboard",
+    Dosing: "Dosing",
+    Relays: "Relays",
+    Journal: "Journal",
+  },
+  moduleSettings: "Module settings",
+  onboarding: {
+    heading: "Your reservoir,\nat a glance.",
+    body: "Tankside works with your hydroponic controller module, sold separately.",
+    bluetoothTitle: "Bluetooth only",
+    bluetoothDetail: "No Wi-Fi needed",
+    privateTitle: "Private",
+    privateDetail: "No account, no tracking",
+    locationNote:
+      "Your phone may call this Nearby devices or Location. Tankside never uses your location.",
+    continue: "Continue without Bluetooth",
+  },
+  devices: {
+    title: "Devices",
+    settings: "Settings",
+    add: "Add module",
+    emptyTitle: "No modules yet",
+    emptyBody:
+      "Power on your module, keep your phone close to it, then add it here.",
+    summary: "Seen {{age}} · Firmware {{version}}",
+    actions: "Rename or remove {{nickname}}",
+    rename: "Rename",
+    remove: "Remove",
+  },
+  nickname: {
+    label: "Name",
+    placeholder: "Tent A",
+    hint: "Use a name that tells your reservoirs apart.",
+    empty: "Enter a name.",
+    renameTitle: "Rename module",
+  },
+  removal: {
+    title: "Remove {{nickname}}?",
+    body: "This disconnects it and deletes its readings, doses, calibrations, journal and relay labels from this phone. It can't be undone. Relays stay as they are.",
+    pumpRunning: "A pump is running and will be stopped first.",
+    export: "Export data first",
+    confirm: "Remove module",
+    pumpNotStopped:
+      "The pump didn't confirm that it stopped, so the module was kept. Check the pump, then try again.",
+    notStored:
+      "Couldn't remove it. Free up some space on your phone and try again.",
+  },
+  scan: {
+    title: "Add module",
+    scanning: "Looking for modules…",
+    waiting: "Bluetooth needs a short pause…",
+    secondsLeft: "{{count}} s left",
+    nearby: "Nearby",
+    unnamed: "Hydroponic module",
+    signal: {
+      level4: "Strong signal",
+      level3: "Good signal",
+      level2: "Fair signal",
+      level1: "Weak signal",
+      level0: "Signal unknown",
+    },
+    alreadyAdded: "Already added",
+    connecting: "Connecting…",
+    rescan: "Scan again",
+    emptyTitle: "No modules found",
+    emptyBody:
+      "Check that your module is powered on and close by, and that no other phone is connected to it.",
+    locationOffTitle: "Location is off",
+    locationOffBody:
+      "This version of Android only finds Bluetooth devices while Location is on. Tankside never uses your location.",
+    failedTitle: "The search didn't start",
+    failedBody: "Turn Bluetooth off and on, then scan again.",
+    found: "Module found",
+    namingTitle: "Name your module",
+    namingDetail: "{{shortId}} · Firmware {{version}}",
+    save: "Save module",
+  },
+} as const;

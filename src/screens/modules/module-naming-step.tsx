@@ -1,0 +1,86 @@
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { getShortId } from "@/components/modules/advertisement-view";
+import { parseNickname } from "@/components/modules/nickname-input";
+import { useAppServices } from "@/composition/services-context";
+import {
+  AppText,
+  Button,
+  ListRow,
+  RowGroup,
+  ScreenLayout,
+  TextField,
+} from "@/design-system";
+import type { PairingState } from "@/domain/modules/module-pairing";
+
+type ModuleNamingStepProps = {
+  header: ReactElement;
+  pairingState: Extract<PairingState, { phase: "naming" }>;
+  onSaved: (hardwareId: string) => void;
+};
+
+export function ModuleNamingStep({
+  header,
+  pairingState,
+  onSaved,
+}: ModuleNamingStepProps): ReactElement {
+  const { t } = useTranslation();
+  const { pairing } = useAppServices();
+  const [text, setText] = useState("");
+  const [error, setError] = useState<string | null>(null);
+  const [isSaving, setIsSaving] = useState(false);
+
+  const saveModule = async (): Promise<void> => {
+    if (isSaving) return;
+    const result = parseNickname(text, t);
+    if ("error" in result) return setError(result.error);
+    setIsSaving(true);
+    await pairing.saveModule(result.value).then(onSaved, () => {
+      setError(t("common.saveFailed"));
+      setIsSaving(false);
+    });
+  };
+
+  return (
+    <ScreenLayout
+      header={header}
+      footer={
+        <Button
+          label={t("modules.scan.save")}
+          isLoading={isSaving}
+          onPress={saveModule}
+        />
+      }
+    >
+      <RowGroup>
+        <ListRow
+          icon="check"
+          iconTone="positive"
+          title={t("modules.scan.found")}
+          detail={t("modules.scan.namingDetail", {
+            shortId: getShortId(pairingState.bleDeviceId),
+            version: pairingState.info.firmwareVersion,
+          })}
+        />
+      </RowGroup>
+      <AppText role="heading" variant="heading">
+        {t("modules.scan.namingTitle")}
+      </AppText>
+      <TextField
+        autoFocus
+        autoCapitalize="words"
+        returnKeyType="done"
+        label={t("modules.nickname.label")}
+        placeholder={t("modules.nickname.placeholder")}
+        hint={t("modules.nickname.hint")}
+        value={text}
+        error={error}
+        onSubmitEditing={saveModule}
+        onChangeText={(nextText) => {
+          setText(nextText);
+          setError(null);
+        }}
+      />
+    </ScreenLayout>
+  );
+}
