@@ -1,11 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { FaultInjectingDatabase } from "@test/fakes/fault-injecting-database";
-import {
-  deleteDatabaseAsync,
-  openDatabaseAsync,
-  type SQLiteDatabase,
-} from "expo-sqlite";
-import type { SettingsStorage } from "@/domain/ports/storage";
+import { openDatabaseAsync } from "expo-sqlite";
+import type { Database, SettingsStorage } from "@/domain/ports/storage";
 
 // A development build runs both entry points, so these names keep their data apart.
 const DATABASE_NAME = "tankside-simulator.db";
@@ -13,12 +9,43 @@ const KEY_PREFIX = "simulator.";
 
 /** Real SQLite and AsyncStorage, with faults that can be switched on. */
 export class SimulatorStorage {
-  private connection: SQLiteDatabase | null = null;
+  private connection: Promise<Database> | null = null;
+  private eraseCount = 0;
 
-  readonly database = new FaultInjectingDatabase(async () => {
-    this.connection ??= await openDatabaseAsync(DATABASE_NAME);
+  readonly database = new FaultInjectingDatabase(() => {
+    this.connection ??= openDatabaseAsync(DATABASE_NAME).catch((error) => {
+      this.connection = null;
+      throw error;
+    });
     return this.connection;
   });
+
+  /**
+   * The `openDatabase` port. After `eraseData`, calls on an earlier handle never
+   * settle, as in a killed process, so an unmounted app cannot write to the new data.
+   */
+  readonly openDatabase = async (): Promise<Database> => {
+    const eraseCountAtOpen = this.eraseCount;
+    const database = await this.database.openDatabase();
+    const isCurrent = (): boolean => this.eraseCount === eraseCountAtOpen;
+    const runIfCurrent = <Result>(
+      runQuery: () => Promise<Result>,
+    ): Promise<Result> =>
+      new Promise((resolve, reject) => {
+        if (!isCurrent()) return;
+        runQuery().then(
+          (result) => isCurrent() && resolve(result),
+          (error) => isCurrent() && reject(error),
+        );
+      });
+    return {
+      execAsync: (sql) => runIfCurrent(() => database.execAsync(sql)),
+      runAsync: (sql, params) =>
+        runIfCurrent(() => database.runAsync(sql, params)),
+      getAllAsync: (sql, params) =>
+        runIfCurrent(() => database.getAllAsync(sql, params)),
+    };
+  };
 
   readonly settingsStorage: SettingsStorage = {
     getItem: (key) => AsyncStorage.getItem(KEY_PREFIX + key),
@@ -30,15 +57,21 @@ export class SimulatorStorage {
     },
   };
 
-  /** Deletes the database and the settings, and clears the faults. */
+  /** Drops every table, deletes the settings, and clears the faults. */
   async eraseData(): Promise<void> {
     this.database.isDiskFull = false;
     this.database.failsToOpen = false;
-    // `deleteDatabaseAsync` needs a database that exists and is closed.
-    await this.database.openDatabase();
-    await this.connection?.closeAsync();
-    await deleteDatabaseAsync(DATABASE_NAME);
-    this.connection = null;
+    this.eraseCount += 1;
+    const objects = await this.database.getAllAsync<{
+      type: string;
+      name: string;
+    }>(
+      "SELECT type, name FROM sqlite_master WHERE type IN ('table', 'view') AND name NOT LIKE 'sqlite_%'",
+    );
+    const statements = objects.map(({ type, name }) => `DROP ${type} ${name};`);
+    await this.database.execAsync(
+      `PRAGMA foreign_keys = OFF; ${statements.join(" ")} PRAGMA user_version = 0;`,
+    );
     const keys = await AsyncStorage.getAllKeys();
     await AsyncStorage.multiRemove(
       keys.filter((key) => key.startsWith(KEY_PREFIX)),

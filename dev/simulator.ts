@@ -48,7 +48,7 @@ export class Simulator {
       systemSettings,
       appState,
       keepAwake,
-      openDatabase: this.storage.database.openDatabase,
+      openDatabase: this.storage.openDatabase,
       settingsStorage: this.storage.settingsStorage,
       exportFiles:
         Platform.OS === "web" ? browserExportFiles : nativeExportFiles,
