@@ -4,6 +4,7 @@ import { differenceInMinutes } from "date-fns/differenceInMinutes";
 import { isSameYear } from "date-fns/isSameYear";
 import type { TFunction } from "i18next";
 import memoize from "lodash/memoize";
+import round from "lodash/round";
 
 export type Region = { languageTag: string; uses24HourClock: boolean | null };
 
@@ -66,7 +67,10 @@ export function createFormatters(region: Region, t: TFunction): Formatters {
     formatDate,
     formatDay,
     formatNumber: (value, decimalCount = 0, minDecimalCount = decimalCount) =>
-      getNumberFormat(decimalCount, minDecimalCount).format(value),
+      // Adding 0 turns −0 into 0, so that −0.04 is not written as "-0.0".
+      getNumberFormat(decimalCount, minDecimalCount).format(
+        round(value, decimalCount) + 0,
+      ),
     formatMoment: (timeMs, nowMs) => {
       const time = formatDate(timeMs, "time");
       const dayCount = differenceInCalendarDays(nowMs, timeMs);

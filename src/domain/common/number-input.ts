@@ -22,6 +22,12 @@ const ONE_SEPARATOR_BEFORE_THREE_DIGITS = /^-?[1-9]\d{0,2}[.,]\d{3}$/;
 const GROUPED_NUMBER =
   /^(-?[1-9]\d{0,2}([.,\s'’])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d+))?$/;
 
+/** `Intl.NumberFormat` writes these around the sign in right-to-left regions. */
+const DIRECTION_MARKS = /[\u061c\u200e\u200f]/g;
+const ARABIC_DECIMAL_SEPARATOR = "\u066b";
+/** The code of 0 in Arabic-Indic, Persian, Devanagari, Bengali, Tibetan, Myanmar and full-width digits. */
+const REGIONAL_ZERO_CODES = [0x660, 0x6f0, 0x966, 0x9e6, 0xf20, 0x1040, 0xff10];
+
 /** Reads a number as people type it: a point or a comma, digit grouping and stray spaces. */
 export function parseNumberInput(
   input: string,
@@ -44,16 +50,21 @@ export function parseNumberInput(
 }
 
 function normalizeNumberText(input: string): string {
-  return (
-    input
-      .trim()
-      .replace(/^[−–-]\s*/, "-")
-      .replace(/\s*[.,٫]\s*/g, (separator) =>
-        separator.trim().replace("٫", "."),
-      )
-      // Arabic-Indic and Persian digits have their value in the low four bits.
-      .replace(/[٠-٩۰-۹]/g, (digit) => String(digit.charCodeAt(0) & 0xf))
-  );
+  return input
+    .replace(DIRECTION_MARKS, "")
+    .replace(/\D/g, convertRegionalDigit)
+    .replaceAll(ARABIC_DECIMAL_SEPARATOR, ".")
+    .trim()
+    .replace(/^[−–-]\s*/, "-")
+    .replace(/\s*([.,])\s*/g, "$1");
+}
+
+/** Returns any other character unchanged. */
+function convertRegionalDigit(character: string): string {
+  const digit = REGIONAL_ZERO_CODES.map(
+    (zeroCode) => character.charCodeAt(0) - zeroCode,
+  ).find((offset) => offset >= 0 && offset <= 9);
+  return String(digit ?? character);
 }
 
 function parseGrouped(text: string): number {

@@ -1,0 +1,49 @@
+import { type ReactElement, type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { BottomSheet, Button } from "@/design-system";
+
+type FormSheetProps = {
+  title: string;
+  hasUnsavedChanges: boolean;
+  footer: ReactNode;
+  children: ReactNode;
+  onClose: () => void;
+};
+
+/** A sheet that asks before it discards unsaved changes. Mount it only while it is open. */
+export function FormSheet({
+  hasUnsavedChanges,
+  onClose,
+  ...sheetProps
+}: FormSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const keepEditing = (): void => setIsConfirmingDiscard(false);
+
+  const formProps = {
+    ...sheetProps,
+    onClose: hasUnsavedChanges ? () => setIsConfirmingDiscard(true) : onClose,
+  };
+  const discardProps = {
+    title: t("common.discard.title"),
+    onClose: keepEditing,
+    footer: (
+      <>
+        <Button label={t("common.discard.keepEditing")} onPress={keepEditing} />
+        <Button
+          label={t("common.discard.confirm")}
+          variant="dangerSubtle"
+          onPress={onClose}
+        />
+      </>
+    ),
+  };
+
+  return (
+    <BottomSheet
+      visible
+      closeLabel={t("common.close")}
+      {...(isConfirmingDiscard ? discardProps : formProps)}
+    />
+  );
+}
