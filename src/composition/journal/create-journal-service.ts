@@ -1,4 +1,4 @@
-import type { AppCore, FeatureService } from "@/composition/core";
+import type { AppCore } from "@/composition/core";
 import { JournalService } from "@/domain/journal/journal-service";
 import { SqlJournalEntryRepository } from "@/storage/journal/sql-journal-entry-repository";
 import { SqlTimelineRepository } from "@/storage/journal/sql-timeline-repository";
@@ -6,7 +6,7 @@ import { SqlTimelineRepository } from "@/storage/journal/sql-timeline-repository
 export function createJournalService({
   repositoryContext,
   dependencies,
-}: AppCore): JournalService & FeatureService {
+}: AppCore): JournalService {
   return new JournalService(
     new SqlTimelineRepository(repositoryContext.database),
     new SqlJournalEntryRepository(repositoryContext),

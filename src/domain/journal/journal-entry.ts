@@ -50,8 +50,7 @@ export const VOLUME_DECIMAL_COUNT = 2;
 export const VOLUME_RANGE: ValueRange = { min: 0.01, max: 100_000 };
 
 export type ParsedVolume =
-  | { volumeMl: number | null }
-  | { problem: NumberProblem | "outOfRange" };
+  { volumeMl: number | null } | { problem: NumberProblem | "outOfRange" };
 
 /** The volume is optional, so empty `input` is valid. */
 export function parseVolumeInput(input: string, kind: EntryKind): ParsedVolume {

@@ -25,10 +25,7 @@ export type EntryItem = TimelineCursor & {
 } & EntryFields;
 
 export type TimelineItem =
-  | DoseItem
-  | CalibrationItem
-  | FirmwareItem
-  | EntryItem;
+  DoseItem | CalibrationItem | FirmwareItem | EntryItem;
 export type TimelineSource = TimelineItem["source"];
 
 export const TIMELINE_FILTERS = ["all", "doses", "probes", "notes"] as const;
