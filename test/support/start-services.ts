@@ -14,8 +14,8 @@ import { seedSavedModules } from "./seed-installation";
 /** Long enough to connect and to receive the first reading. */
 export const CONNECT_DURATION_MS = 500;
 
-/** Launches the app's services with no UI. Call `dispose()` and this again to restart the app. */
-export async function startServices(
+/** Launches the app's services with no UI, and advances no time. */
+export async function launchServices(
   dependencies: TestDependencies,
 ): Promise<AppServices> {
   const settings = new SettingsService(dependencies.settingsStorage);
@@ -24,6 +24,14 @@ export async function startServices(
     throw error;
   });
   void app.connections.connectSavedModules();
+  return app;
+}
+
+/** Also lets the saved modules connect. Call `dispose()` and this again to restart the app. */
+export async function startServices(
+  dependencies: TestDependencies,
+): Promise<AppServices> {
+  const app = await launchServices(dependencies);
   await jest.advanceTimersByTimeAsync(CONNECT_DURATION_MS);
   return app;
 }

@@ -17,9 +17,13 @@ export type ActiveDose = {
     | "running"
     /** The pump may be running: the command timed out, or the link dropped. */
     | "unconfirmed";
+  /** The earliest `performance.now()` at which the pump can have started. */
+  startedAtMs: number;
   /** The `performance.now()` by which the pump should be off. */
   endsAtMs: number;
 };
+
+export type DoseTiming = Pick<ActiveDose, "startedAtMs" | "endsAtMs">;
 
 export function getRemainingMs(active: ActiveDose, nowMs: number): number {
   const requestedMs = active.dose.requestedSec * MS_PER_SECOND;
@@ -43,11 +47,13 @@ export function getUnfinishedProgress(
   };
 }
 
+/** Counts from the earliest possible start, so that a slow ack cannot understate the dose. */
 export function getStoppedProgress(
   active: ActiveDose,
   nowMs: number,
 ): DoseProgress {
-  const actualSec = Math.max(1, Math.round(getElapsedSec(active, nowMs)));
+  const elapsedSec = Math.round((nowMs - active.startedAtMs) / MS_PER_SECOND);
+  const actualSec = clamp(elapsedSec, 1, active.dose.requestedSec);
   return { result: "stopped", failure: null, actualSec };
 }
 
@@ -70,24 +76,28 @@ export function getEndedProgress(
     : getUnfinishedProgress(active, nowMs);
 }
 
-export function getReportedEndMs(
+/** The module wrote `report` between `requestedAtMs` and `nowMs`, and may have rounded it up. */
+export function getReportedTiming(
   dose: DoseEvent,
   report: PumpReport,
+  requestedAtMs: number,
   nowMs: number,
-): number {
+): DoseTiming {
   const remainingSec = clamp(report.remainingSec, 0, dose.requestedSec);
-  return nowMs + remainingSec * MS_PER_SECOND;
+  const maxElapsedSec = dose.requestedSec - remainingSec + 1;
+  return {
+    startedAtMs: requestedAtMs - maxElapsedSec * MS_PER_SECOND,
+    endsAtMs: nowMs + remainingSec * MS_PER_SECOND,
+  };
 }
 
 /** Shortens a countdown that fell behind while the phone slept. It never grows, so an overrun is detected. */
 export function correctCountdown(
   active: ActiveDose,
-  report: PumpReport,
-  nowMs: number,
+  reported: DoseTiming,
 ): ActiveDose {
-  const endsAtMs = getReportedEndMs(active.dose, report, nowMs);
-  return active.endsAtMs - endsAtMs > COUNTDOWN_TOLERANCE_MS
-    ? { ...active, endsAtMs }
+  return active.endsAtMs - reported.endsAtMs > COUNTDOWN_TOLERANCE_MS
+    ? { ...active, ...reported }
     : active;
 }
 

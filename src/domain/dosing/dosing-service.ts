@@ -17,8 +17,9 @@ import type { PumpReport } from "@/domain/protocol/module-info";
 import {
   type ActiveDose,
   correctCountdown,
+  type DoseTiming,
   getEndedProgress,
-  getReportedEndMs,
+  getReportedTiming,
   getStoppedProgress,
   getUnfinishedProgress,
   isOverrun,
@@ -142,9 +143,12 @@ export class DosingService {
   }
 
   private async storeAndSendDose(dose: DoseEvent): Promise<DoseOutcome> {
-    const getEndMs = (): number =>
-      performance.now() + dose.requestedSec * MS_PER_SECOND;
-    this.setActiveDose({ dose, phase: "starting", endsAtMs: getEndMs() });
+    const startedAtMs = performance.now();
+    const getTiming = (): DoseTiming => ({
+      startedAtMs,
+      endsAtMs: performance.now() + dose.requestedSec * MS_PER_SECOND,
+    });
+    this.setActiveDose({ dose, phase: "starting", ...getTiming() });
     const outcome = await applyTimeout(
       this.recorder.insertDose(dose),
       STORE_TIMEOUT_MS,
@@ -153,10 +157,10 @@ export class DosingService {
       (): DoseOutcome => ({ status: "notStored" }),
     );
     if (outcome.status === "acknowledged") {
-      this.trackRunningDose(dose, getEndMs());
+      this.trackRunningDose(dose, getTiming());
       this.handleLinkChange();
     } else if (outcome.status === "timeout") {
-      this.setActiveDose({ dose, phase: "unconfirmed", endsAtMs: getEndMs() });
+      this.setActiveDose({ dose, phase: "unconfirmed", ...getTiming() });
     } else {
       this.recorder.deleteDose(dose);
       this.setActiveDose(null);
@@ -205,16 +209,16 @@ export class DosingService {
     if (active?.phase === "running") {
       if (info.pump?.id === active.dose.commandId) {
         if (isOverrun(active, requestedAtMs)) this.raiseAlert(active.dose);
-        else this.setActiveDose(correctCountdown(active, info.pump, nowMs));
+        else this.applyReportedTiming(active.dose, info.pump, requestedAtMs);
         return;
       }
       this.finishDose(active, getEndedProgress(active, nowMs, Date.now()));
     }
-    if (info.pump) this.adoptReportedDose(info.pump);
+    if (info.pump) this.adoptReportedDose(info.pump, requestedAtMs);
     else this.confirmPumpOff();
   }
 
-  private adoptReportedDose(report: PumpReport): void {
+  private adoptReportedDose(report: PumpReport, requestedAtMs: number): void {
     let dose = this.recorder.findDose(report.id);
     if (!dose) {
       const { createId, moduleId } = this.options;
@@ -224,18 +228,36 @@ export class DosingService {
     const shouldBeOff =
       dose.result !== "failed" || dose.failure === "stopNotConfirmed";
     if (!shouldBeOff) {
-      const endsAtMs = getReportedEndMs(dose, report, performance.now());
-      this.trackRunningDose(dose, endsAtMs);
+      this.applyReportedTiming(dose, report, requestedAtMs);
     } else if (!this.isAlertBlocking) {
       this.raiseAlert(dose);
     }
+  }
+
+  private applyReportedTiming(
+    dose: DoseEvent,
+    report: PumpReport,
+    requestedAtMs: number,
+  ): void {
+    const active = this.activeDose;
+    const reported = getReportedTiming(
+      dose,
+      report,
+      requestedAtMs,
+      performance.now(),
+    );
+    const isTracked = active?.dose.id === dose.id;
+    this.trackRunningDose(
+      dose,
+      isTracked ? correctCountdown(active, reported) : reported,
+    );
   }
 
   private applyLateAck(ack: CommandAck): void {
     const active = this.activeDose;
     if (!ack.ok || !active || ack.id !== active.dose.commandId) return;
     if (active.phase === "unconfirmed") {
-      this.trackRunningDose(active.dose, active.endsAtMs);
+      this.trackRunningDose(active.dose, active);
     }
   }
 
@@ -247,8 +269,8 @@ export class DosingService {
     this.setActiveDose({ ...active, dose, phase: "unconfirmed" });
   }
 
-  private trackRunningDose(dose: DoseEvent, endsAtMs: number): void {
-    const active: ActiveDose = { dose, phase: "running", endsAtMs };
+  private trackRunningDose(dose: DoseEvent, timing: DoseTiming): void {
+    const active: ActiveDose = { ...timing, dose, phase: "running" };
     const progress = getUnfinishedProgress(active, performance.now());
     const isStored =
       progress.failure === dose.failure &&
@@ -307,7 +329,7 @@ export class DosingService {
       return;
     const hasEnded = active !== null && performance.now() >= active.endsAtMs;
     if (active?.phase === "running") {
-      this.trackRunningDose(active.dose, active.endsAtMs);
+      this.trackRunningDose(active.dose, active);
       if (hasEnded) void this.confirmEnd(active.dose.id);
     } else if (hasEnded) {
       this.setActiveDose(null);
