@@ -5,8 +5,8 @@ import { StyleSheet, View } from "react-native";
 import { ConnectionPill } from "@/components/modules/connection-pill";
 import {
   type ModuleAction,
-  SwipeActions,
-} from "@/components/modules/swipe-actions";
+  ModuleRowActions,
+} from "@/components/modules/module-row-actions";
 import { useModuleServices } from "@/composition/services-context";
 import { AppText, Divider, Surface, spacing } from "@/design-system";
 import { MS_PER_MINUTE } from "@/domain/common/time";
@@ -38,8 +38,8 @@ export function SavedModuleRow(): ReactElement {
   };
 
   return (
-    <View>
-      <SwipeActions nickname={nickname} onAction={setSheet}>
+    <>
+      <ModuleRowActions nickname={nickname} onAction={setSheet}>
         <Surface onPress={openModule} style={styles.card}>
           <View style={styles.titleRow}>
             <AppText variant="cardTitle" style={styles.title}>
@@ -60,10 +60,10 @@ export function SavedModuleRow(): ReactElement {
             ))}
           </View>
         </Surface>
-      </SwipeActions>
+      </ModuleRowActions>
       {sheet === "rename" && <RenameModuleSheet onClose={closeSheet} />}
       {sheet === "remove" && <RemoveModuleSheet onClose={closeSheet} />}
-    </View>
+    </>
   );
 }
 
