@@ -95,7 +95,6 @@ export const journal = {
   },
   timeSheet: {
     title: "When was it?",
-    now: "Set to now",
     day: { label: "Day", earlier: "A day earlier", later: "A day later" },
     hour: { label: "Hour", earlier: "An hour earlier", later: "An hour later" },
     minute: {
