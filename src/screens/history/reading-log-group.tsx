@@ -1,3 +1,50 @@
-export function ReadingLogGroup(): null {
-  return null;
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { useAppServices } from "@/composition/services-context";
+import { ListRow, RowGroup, ToggleSwitch, useSnackbar } from "@/design-system";
+import { useSettings } from "@/screens/hooks/use-settings";
+import { RetentionSheet } from "./retention-sheet";
+
+export function ReadingLogGroup(): ReactElement {
+  const { t } = useTranslation();
+  const { settings } = useAppServices();
+  const showSnackbar = useSnackbar();
+  const logEnabled = useSettings((state) => state.logEnabled);
+  const retentionDays = useSettings((state) => state.retentionDays);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  const saveLogEnabled = (isEnabled: boolean): Promise<void> =>
+    settings
+      .saveSetting("logEnabled", isEnabled)
+      .catch(() =>
+        showSnackbar({ tone: "error", message: t("common.saveFailed") }),
+      );
+
+  return (
+    <>
+      <RowGroup
+        label={t("history.log.label")}
+        footnote={t(
+          logEnabled ? "history.log.footnote" : "history.log.footnoteOff",
+        )}
+      >
+        <ListRow
+          title={t("history.log.toggle")}
+          trailing={
+            <ToggleSwitch
+              value={logEnabled}
+              onValueChange={saveLogEnabled}
+              accessibilityLabel={t("history.log.toggle")}
+            />
+          }
+        />
+        <ListRow
+          title={t("history.log.keepFor")}
+          value={t("history.log.days", { count: retentionDays })}
+          onPress={() => setIsSheetOpen(true)}
+        />
+      </RowGroup>
+      {isSheetOpen && <RetentionSheet onClose={() => setIsSheetOpen(false)} />}
+    </>
+  );
 }
