@@ -1,3 +1,111 @@
-export function DosingScreen(): null {
-  return null;
+import { useNavigation } from "@react-navigation/native";
+import { type ReactElement, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, View } from "react-native";
+import { useModuleServices } from "@/composition/services-context";
+import {
+  Button,
+  listContentStyle,
+  Notice,
+  ScreenLayout,
+} from "@/design-system";
+import type { PlannedDose } from "@/domain/dosing/advice/safeguards";
+import { PUMPS } from "@/domain/dosing/dose-event";
+import { useFocusedStore } from "@/screens/hooks/use-focused-store";
+import { ModuleHeader } from "@/screens/modules/module-header";
+import { ReconnectPrompt } from "@/screens/modules/reconnect-prompt";
+import { DoseConfirmationSheet } from "./dose-confirmation-sheet";
+import { DosingReadings } from "./dosing-readings";
+import { ActivePumpCard, IdlePumpCard } from "./pump-cards";
+import { VisibleStopContext } from "./stop-bars";
+import { SuggestionNotice } from "./suggestion-notice";
+import { useCardVisibility } from "./use-card-visibility";
+import { useDoseFeedback } from "./use-dose-feedback";
+
+export function DosingScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { hardwareId, availability, dosing, doseAdvisor } = useModuleServices();
+  const blockReason = useFocusedStore(
+    availability.store,
+    (state) => state.blockReason,
+  );
+  const activePump = useFocusedStore(
+    dosing.store,
+    ({ activeDose }) => activeDose?.dose.pump ?? null,
+  );
+  const cards = useCardVisibility(activePump);
+  const reportOutcome = useDoseFeedback();
+  const [doseToConfirm, setDoseToConfirm] = useState<PlannedDose | null>(null);
+
+  const startDose = (dose: PlannedDose): void => {
+    setDoseToConfirm(null);
+    void doseAdvisor.startDose(dose).then(reportOutcome);
+  };
+  const requestDose = (dose: PlannedDose): void => {
+    if (doseAdvisor.needsConfirmation(dose)) setDoseToConfirm(dose);
+    else startDose(dose);
+  };
+
+  const doseLogButton = (
+    <Button
+      variant="surface"
+      size="compact"
+      icon="history"
+      label={t("dosing.log.title")}
+      onPress={() => navigation.navigate("DoseLog", { hardwareId })}
+    />
+  );
+  return (
+    <>
+      <VisibleStopContext value={cards.isStopInView ? hardwareId : null}>
+        <ScreenLayout
+          hasTabBar
+          scrollable={false}
+          header={<ModuleHeader trailing={doseLogButton} />}
+        >
+          <ScrollView
+            {...cards.scrollProps}
+            contentContainerStyle={listContentStyle}
+          >
+            <ReconnectPrompt />
+            <DosingReadings />
+            {(blockReason === "calibrating" || blockReason === "updating") && (
+              <Notice
+                icon="pause-circle-outline"
+                title={t(`connection.blocked.${blockReason}`)}
+                body={t("dosing.paused")}
+              />
+            )}
+            {blockReason === null && (
+              <SuggestionNotice onUse={cards.revealCard} />
+            )}
+            {PUMPS.map((pump) => (
+              <View
+                key={pump}
+                onLayout={(event) => cards.onCardLayout(pump, event)}
+              >
+                {pump === activePump ? (
+                  <ActivePumpCard />
+                ) : (
+                  <IdlePumpCard
+                    pump={pump}
+                    blockReason={blockReason}
+                    onDose={requestDose}
+                  />
+                )}
+              </View>
+            ))}
+          </ScrollView>
+        </ScreenLayout>
+      </VisibleStopContext>
+      {doseToConfirm && (
+        <DoseConfirmationSheet
+          dose={doseToConfirm}
+          onConfirm={() => startDose(doseToConfirm)}
+          onClose={() => setDoseToConfirm(null)}
+        />
+      )}
+    </>
+  );
 }

@@ -1,0 +1,106 @@
+import type { RemoveListener } from "@/domain/common/emitter";
+import type { DoseRecorder } from "@/domain/dosing/dose-recorder";
+import type {
+  DoseOutcome,
+  DosingService,
+} from "@/domain/dosing/dosing-service";
+import type { ModuleAvailability } from "@/domain/modules/module-availability";
+import type { LiveReadings } from "@/domain/readings/live-readings";
+import type { AdviceContext, NutrientConfirmation } from "./advice-context";
+import type { DoseHistoryService } from "./dose-history-service";
+import type { DosingSettingsService } from "./dosing-settings";
+import { getValueBefore, measureResponse } from "./measurement";
+import { findSafeguards, type PlannedDose } from "./safeguards";
+
+type DoseAdvisorOptions = {
+  dosing: DosingService;
+  doseRecorder: DoseRecorder;
+  availability: ModuleAvailability;
+  liveReadings: LiveReadings;
+  history: DoseHistoryService;
+  settings: DosingSettingsService;
+  getTargets: () => Pick<AdviceContext, "bands" | "units">;
+  /** Reports a write to the module's journal entries or calibrations. */
+  onDisturbanceChange: (listener: () => void) => RemoveListener;
+};
+
+/** Guards one module's doses and measures their effect. It starts a dose only when told to. */
+export class DoseAdvisor {
+  readonly history: DoseHistoryService;
+  readonly settings: DosingSettingsService;
+  private readonly removeListeners: RemoveListener[];
+  private nutrientConfirmation: NutrientConfirmation | null = null;
+
+  constructor(private readonly options: DoseAdvisorOptions) {
+    this.history = options.history;
+    this.settings = options.settings;
+    this.removeListeners = [
+      options.doseRecorder.onChange((change) =>
+        this.history.applyDoseChange(change),
+      ),
+      options.liveReadings.onSample(() => this.measurePendingDose()),
+      options.onDisturbanceChange(() => void this.history.reloadDisturbances()),
+    ];
+  }
+
+  async loadState(): Promise<void> {
+    await Promise.all([
+      this.settings.loadSettings(),
+      this.history.loadHistory(),
+    ]);
+  }
+
+  getContext(): AdviceContext {
+    const live = this.options.liveReadings.store.getState();
+    return {
+      ...this.options.getTargets(),
+      nowMs: Date.now(),
+      reading: live.reservoirReading,
+      excludedSensors: live.excludedSensors,
+      history: this.history.store.getState(),
+      settings: this.settings.store.getState(),
+      nutrientConfirmation: this.nutrientConfirmation,
+    };
+  }
+
+  /** False while the module is not free, so that "Pump busy" precedes any question. */
+  needsConfirmation(dose: PlannedDose): boolean {
+    return (
+      this.options.availability.blockReason === null &&
+      findSafeguards(this.getContext(), dose).length > 0
+    );
+  }
+
+  /** Starts `dose` if the module is free. The caller has confirmed any safeguard. */
+  startDose(dose: PlannedDose): Promise<DoseOutcome> {
+    const { dosing, availability } = this.options;
+    const { pump, runSec } = dose;
+    const context = this.getContext();
+    const isFree = availability.blockReason === null;
+    const outcome = dosing.startDose({
+      pump,
+      requestedSec: runSec,
+      flowRateMlPerSec: this.settings.store.getState().flowRateMlPerSec[pump],
+      valueBefore: getValueBefore(context, pump),
+    });
+    const doseId = dosing.store.getState().activeDose?.dose.id;
+    if (isFree && doseId && pump === "nutrient") {
+      const kinds = findSafeguards(context, dose).map(({ kind }) => kind);
+      const coversLowEc = kinds.includes("lowEc");
+      if (coversLowEc || kinds.includes("mixing")) {
+        this.nutrientConfirmation = { doseId, coversLowEc };
+      }
+    }
+    return outcome;
+  }
+
+  dispose(): void {
+    for (const removeListener of this.removeListeners) removeListener();
+  }
+
+  private measurePendingDose(): void {
+    this.history.clampFutureTimes();
+    const measurement = measureResponse(this.getContext());
+    if (measurement) this.history.recordMeasurement(measurement);
+  }
+}
