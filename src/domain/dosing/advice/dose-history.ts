@@ -1,3 +1,4 @@
+import findLast from "lodash/findLast";
 import { MS_PER_DAY } from "@/domain/common/time";
 import {
   type DoseEvent,
@@ -48,7 +49,7 @@ export function findLastDose(
   { doses }: DoseHistory,
   pump: Pump,
 ): DoseEvent | undefined {
-  return doses.findLast((dose) => dose.pump === pump);
+  return findLast(doses, (dose) => dose.pump === pump);
 }
 
 export function sumDoses(

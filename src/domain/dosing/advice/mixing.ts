@@ -1,3 +1,5 @@
+import findLast from "lodash/findLast";
+import findLastIndex from "lodash/findLastIndex";
 import maxBy from "lodash/maxBy";
 import { MS_PER_MINUTE, MS_PER_SECOND } from "@/domain/common/time";
 import {
@@ -38,7 +40,7 @@ export function findMixing(
 ): Mixing | null {
   const { doses, disturbances } = context.history;
   const sources = MIXING_SOURCES[sensor];
-  const dose = doses.findLast(({ pump }) => sources.includes(pump));
+  const dose = findLast(doses, ({ pump }) => sources.includes(pump));
   const additions: Omit<Mixing, "remainingMs">[] = disturbances
     .filter(({ kind }) => sources.includes(kind))
     .map(({ occurredAt }) => ({ dose: null, addedAt: occurredAt }));
@@ -59,7 +61,7 @@ export function getLatestSeries(
   doses: DoseEvent[],
   mixingDurationMs: number,
 ): DoseEvent[] {
-  const firstIndex = doses.findLastIndex((dose, index) => {
+  const firstIndex = findLastIndex(doses, (dose, index) => {
     const previous = doses[index - 1];
     return (
       previous?.pump !== dose.pump ||
