@@ -1,5 +1,11 @@
-import type { AppCore, FeatureService } from "@/composition/core";
+import type { AppCore } from "@/composition/core";
+import { FirmwareReleases } from "@/domain/firmware/firmware-releases";
+import { SqlReleaseRepository } from "@/storage/firmware/sql-release-repository";
 
-export function createFirmwareReleases(_app: AppCore): FeatureService {
-  return {};
+export function createFirmwareReleases(app: AppCore): FirmwareReleases {
+  return new FirmwareReleases(
+    app.dependencies,
+    new SqlReleaseRepository(app.repositoryContext.database),
+    app.savedModules,
+  );
 }

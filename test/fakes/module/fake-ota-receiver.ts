@@ -6,11 +6,11 @@ import {
   type ReceivedCommand,
 } from "./firmware-messages";
 import { computeImageHash } from "./image-hash";
+import { PacedLink } from "./paced-link";
 
 const OFFSET_BYTES = 4;
 const PROGRESS_INTERVAL_BYTES = 4096;
 const MAX_IMAGE_BYTES = 16 * 1024 * 1024;
-const NOTIFICATION_LATENCY_MS = 15;
 const PROGRESS_FLAG = 0;
 const GAP_FLAG = 1;
 
@@ -26,6 +26,12 @@ export class FakeOtaReceiver {
   writeCount = 0;
   /** True from `ota_begin` until the transfer ends or its link closes. */
   isReceiving = false;
+  /** Each is asked once per write or notification; true loses it. */
+  isChunkLost: () => boolean = () => false;
+  isStatusLost: () => boolean = () => false;
+  /** The link drops once, when the module holds this many bytes. */
+  dropLinkAtOffset: number | null = null;
+  readonly pacing = new PacedLink();
 
   private transfer: Transfer | null = null;
   private isGapReported = false;
@@ -56,8 +62,9 @@ export class FakeOtaReceiver {
     connection: FakeGattConnection,
   ): Promise<void> {
     this.writeCount += 1;
-    this.storeChunk(bytes, connection);
-    if (withResponse) await connection.waitForWriteResponse();
+    await this.pacing.waitForPacketSlot(connection);
+    if (!this.isChunkLost()) this.storeChunk(bytes, connection);
+    if (withResponse) await this.pacing.waitForResponse(connection);
   }
 
   /** The partial image stays, so that `ota_begin` with the same hash resumes. */
@@ -107,12 +114,12 @@ export class FakeOtaReceiver {
       true,
     );
     if (offset < transfer.nextOffset) {
-      sendStatus(connection, transfer.nextOffset, PROGRESS_FLAG);
+      this.sendStatus(connection, transfer.nextOffset, PROGRESS_FLAG);
       return;
     }
     if (offset > transfer.nextOffset) {
       if (!this.isGapReported) {
-        sendStatus(connection, transfer.nextOffset, GAP_FLAG);
+        this.sendStatus(connection, transfer.nextOffset, GAP_FLAG);
       }
       this.isGapReported = true;
       return;
@@ -124,25 +131,31 @@ export class FakeOtaReceiver {
     transfer.image.set(chunk, offset);
     transfer.nextOffset += chunk.length;
     this.isGapReported = false;
+    if (transfer.nextOffset >= (this.dropLinkAtOffset ?? Infinity)) {
+      this.dropLinkAtOffset = null;
+      connection.closeLink(true);
+      return;
+    }
     const hasCrossedInterval =
       Math.floor(transfer.nextOffset / PROGRESS_INTERVAL_BYTES) >
       Math.floor(offset / PROGRESS_INTERVAL_BYTES);
     if (hasCrossedInterval || transfer.nextOffset === transfer.image.length) {
-      sendStatus(connection, transfer.nextOffset, PROGRESS_FLAG);
+      this.sendStatus(connection, transfer.nextOffset, PROGRESS_FLAG);
     }
   }
-}
 
-function sendStatus(
-  connection: FakeGattConnection,
-  nextOffset: number,
-  flag: number,
-): void {
-  const bytes = new Uint8Array(OFFSET_BYTES + 1);
-  new DataView(bytes.buffer).setUint32(0, nextOffset, true);
-  bytes[OFFSET_BYTES] = flag;
-  connection.scheduleCallback(
-    () => connection.sendNotification(FIRMWARE_UUIDS.ota, bytes),
-    NOTIFICATION_LATENCY_MS,
-  );
+  private sendStatus(
+    connection: FakeGattConnection,
+    nextOffset: number,
+    flag: number,
+  ): void {
+    if (this.isStatusLost()) return;
+    const bytes = new Uint8Array(OFFSET_BYTES + 1);
+    new DataView(bytes.buffer).setUint32(0, nextOffset, true);
+    bytes[OFFSET_BYTES] = flag;
+    connection.scheduleCallback(
+      () => connection.sendNotification(FIRMWARE_UUIDS.ota, bytes),
+      this.pacing.notificationDelayMs,
+    );
+  }
 }

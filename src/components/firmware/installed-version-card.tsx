@@ -1,0 +1,82 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { ActivityIndicator, StyleSheet, View } from "react-native";
+import {
+  AppText,
+  Pill,
+  Surface,
+  spacing,
+  useColorTokens,
+} from "@/design-system";
+import { useFormatters } from "@/i18n/locale-provider";
+
+/** A longer version uses the smaller type, so that it fits one line. */
+const MAX_LARGE_VERSION_LENGTH = 8;
+
+const STATUS_PILLS = {
+  upToDate: { tone: "positive", icon: "check" },
+  updateAvailable: { tone: "warning", icon: "arrow-upward" },
+} as const;
+
+type InstalledVersionCardProps = {
+  version: string;
+  status: keyof typeof STATUS_PILLS | null;
+  isChecking: boolean;
+  checkedAt: number | undefined;
+};
+
+export function InstalledVersionCard({
+  version,
+  status,
+  isChecking,
+  checkedAt,
+}: InstalledVersionCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatAge } = useFormatters();
+  const colors = useColorTokens();
+  const describeCheck = (): string => {
+    if (isChecking) return t("firmware.installed.checking");
+    if (checkedAt === undefined) return t("firmware.installed.neverChecked");
+    const age = formatAge(checkedAt, Date.now());
+    return t("firmware.installed.checkedAt", { age });
+  };
+
+  return (
+    <Surface style={styles.card}>
+      <View style={styles.heading}>
+        <AppText variant="label" color="textSubdued" isUppercase>
+          {t("firmware.installed.label")}
+        </AppText>
+        {status && (
+          <Pill
+            label={t(`firmware.installed.${status}`)}
+            {...STATUS_PILLS[status]}
+          />
+        )}
+        {!status && isChecking && (
+          <ActivityIndicator aria-hidden color={colors.textSubdued} />
+        )}
+      </View>
+      <AppText
+        variant={version.length > MAX_LARGE_VERSION_LENGTH ? "value" : "metric"}
+      >
+        {version}
+      </AppText>
+      <AppText variant="detail" color="textSubdued" aria-live="polite">
+        {describeCheck()}
+      </AppText>
+    </Surface>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.xxs },
+  heading: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "space-between",
+    gap: spacing.sm,
+    minHeight: 28,
+  },
+});

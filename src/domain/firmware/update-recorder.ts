@@ -1,0 +1,56 @@
+import { ignoreReportedFailure } from "@/domain/common/storage-failure";
+import { isUpToDate } from "./firmware-release";
+import type {
+  FirmwareUpdateRecord,
+  FirmwareUpdateRepository,
+  VersionChange,
+} from "./firmware-update";
+
+/** Keeps one module's latest update record in step with what the module reports. */
+export class UpdateRecorder {
+  private latest: FirmwareUpdateRecord | null = null;
+
+  constructor(
+    private readonly moduleId: string,
+    private readonly repository: FirmwareUpdateRepository,
+    private readonly createId: () => string,
+  ) {}
+
+  async loadLatestRecord(): Promise<void> {
+    this.latest = await this.repository.findLatestUpdate(this.moduleId);
+  }
+
+  /** A retry replaces the result of the attempt before it. */
+  recordResult(
+    { fromVersion, toVersion }: VersionChange,
+    result: FirmwareUpdateRecord["result"],
+  ): void {
+    const { latest, moduleId } = this;
+    const isRetry =
+      latest?.toVersion === toVersion && latest.result !== "installed";
+    this.saveRecord({
+      id: isRetry ? latest.id : this.createId(),
+      moduleId,
+      fromVersion,
+      toVersion,
+      completedAt: Date.now(),
+      result,
+    });
+  }
+
+  /** Settles an `unconfirmed` record, also one from before an app restart. */
+  recordReportedVersion(firmwareVersion: string): void {
+    const { latest } = this;
+    if (latest?.result !== "unconfirmed") return;
+    const isInstalled = isUpToDate(firmwareVersion, latest.toVersion);
+    this.saveRecord({
+      ...latest,
+      result: isInstalled ? "installed" : "failed",
+    });
+  }
+
+  private saveRecord(record: FirmwareUpdateRecord): void {
+    this.latest = record;
+    this.repository.saveUpdate(record).catch(ignoreReportedFailure);
+  }
+}
