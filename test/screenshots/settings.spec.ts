@@ -31,7 +31,7 @@ test("settings", async ({ app, page }) => {
   await pressButton(page, "Save");
   await app.capture("settings-band-save-failed");
 
-  await pressButton(page, "Close");
+  await pressButton(page, "Cancel");
   await app.capture("settings-band-discard");
 });
 

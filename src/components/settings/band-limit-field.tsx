@@ -33,6 +33,8 @@ export function BandLimitField({
   const { formatNumber } = useFormatters();
   const minValue = convertToDisplay(PHYSICAL_RANGES[sensor].min, format.unit);
   const maxValue = convertToDisplay(PHYSICAL_RANGES[sensor].max, format.unit);
+  const label = t(`settings.band.${limit}`);
+  const unit = format.unitLabel;
 
   const describeProblem = (limitProblem: LimitProblem): string => {
     if (limitProblem === "notAboveMin") return t("settings.band.notAboveMin");
@@ -48,8 +50,7 @@ export function BandLimitField({
   return (
     <TextField
       {...inputProps}
-      label={t(`settings.band.${limit}`)}
-      suffix={format.unitLabel}
+      label={unit ? t("settings.band.labelWithUnit", { label, unit }) : label}
       error={problem && describeProblem(problem)}
       keyboardType={minValue < 0 ? SIGNED_KEYBOARD : "decimal-pad"}
       returnKeyType="done"
@@ -59,9 +60,6 @@ export function BandLimitField({
   );
 }
 
-/** Fits five digits beside the longest unit; narrower fields stack. */
-const MIN_FIELD_WIDTH = 160;
-
 const styles = StyleSheet.create({
-  field: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_FIELD_WIDTH },
+  field: { flex: 1 },
 });

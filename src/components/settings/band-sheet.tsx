@@ -117,5 +117,5 @@ export function BandSheet({
 }
 
 const styles = StyleSheet.create({
-  fields: { flexDirection: "row", flexWrap: "wrap", gap: spacing.gap },
+  fields: { flexDirection: "row", gap: spacing.gap },
 });

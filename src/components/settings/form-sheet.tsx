@@ -42,7 +42,7 @@ export function FormSheet({
   return (
     <BottomSheet
       visible
-      closeLabel={t("common.close")}
+      closeLabel={t("common.cancel")}
       {...(isConfirmingDiscard ? discardProps : formProps)}
     />
   );

@@ -21,7 +21,7 @@ export const settings = {
   },
   defaultTargets: {
     label: "Default targets",
-    footnote: "Each module uses these until you give it targets of its own.",
+    footnote: "A module can have its own, in its settings.",
     sheetTitle: {
       ph: "Default pH target",
       ec: "Default EC target",
@@ -32,6 +32,7 @@ export const settings = {
   band: {
     min: "Lowest",
     max: "Highest",
+    labelWithUnit: "{{label}}, {{unit}}",
     outOfRange: "Enter a value from {{min}} to {{max}}.",
     notAboveMin: "Must be above the lowest value.",
   },
@@ -47,7 +48,7 @@ export const settings = {
     title: "Targets",
     source: { default: "Default", crop: "Crop preset", custom: "Custom" },
     defaultBand: "Default is {{band}}",
-    followsDefault: "Follows Settings",
+    followsDefault: "Follows the app settings",
     cropHint: "{{crop}}: published pH {{ph}}",
     footnote:
       "A reading outside its target turns amber. Dose suggestions use these targets too.",
@@ -58,7 +59,7 @@ export const settings = {
   crop: {
     title: "Crop",
     none: "No crop",
-    noneDetail: "Use the default or your own EC",
+    noneDetail: "Default or custom EC target",
     search: "Search crops",
     searchPlaceholder: "Lettuce, tomato, basil…",
     searchHint:

@@ -1,16 +1,19 @@
 import Constants from "expo-constants";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { Image, StyleSheet, View } from "react-native";
 import { StatementRow } from "@/components/settings/statement-row";
 import {
   AppText,
-  IconTile,
   RowGroup,
+  radii,
   ScreenLayout,
+  sizes,
   spacing,
 } from "@/design-system";
 import { StackHeader } from "@/screens/modules/stack-header";
+
+const APP_ICON = require("../../../assets/icon.png");
 
 const PRIVACY_TOPICS = [
   { topic: "tracking", icon: "visibility-off" },
@@ -24,7 +27,7 @@ export function AboutScreen(): ReactElement {
   return (
     <ScreenLayout header={<StackHeader title={t("settings.about.title")} />}>
       <View style={styles.identity}>
-        <IconTile icon="eco" tone="ec" size="large" />
+        <Image aria-hidden source={APP_ICON} style={styles.icon} />
         <AppText variant="heading">{t("modules.appName")}</AppText>
         {version ? (
           <AppText variant="detailLarge" color="textSubdued" selectable>
@@ -54,5 +57,10 @@ export function AboutScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  icon: {
+    width: sizes.iconTileLarge,
+    height: sizes.iconTileLarge,
+    borderRadius: radii.card,
+  },
   identity: { alignItems: "center", gap: spacing.sm },
 });

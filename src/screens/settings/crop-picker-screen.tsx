@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { Keyboard } from "react-native";
 import { formatBandWithUnit } from "@/components/settings/band-text";
 import {
   formatPublishedPh,
@@ -68,6 +69,7 @@ export function CropPickerScreen({
   };
 
   const selectCrop = (selectedId: string | null): void => {
+    Keyboard.dismiss();
     const crop = findCrop(selectedId);
     if (crop && getBandSource(module, "ec") === "custom") {
       setUnconfirmedCrop(crop);
