@@ -96,6 +96,11 @@ test("new entry", async ({ app, page }) => {
   await pressButton(page, "Done");
   await pressButton(page, "Close");
   await app.capture("journal-entry-discard");
+  await pressButton(page, "Keep editing");
+  await page.getByLabel("Volume (optional)").fill("40");
+  await pressButton(page, "Save");
+  await expect(page.getByRole("dialog")).toBeVisible();
+  await app.capture("journal-entry-reset-learning");
 });
 
 test("export", async ({ app, page }) => {

@@ -27,10 +27,7 @@ export function DatasetPicker({
         : t("dataExport.noRows"),
   }));
   return (
-    <RowGroup
-      label={t("dataExport.datasetLabel")}
-      footnote={t("dataExport.footnote")}
-    >
+    <RowGroup label={t("dataExport.datasetLabel")}>
       <OptionList
         accessibilityLabel={t("dataExport.datasetLabel")}
         options={options}

@@ -90,7 +90,7 @@ function describeType(item: TimelineItem, t: TFunction): string {
 function describeSubject(item: TimelineItem, t: TFunction): string | null {
   switch (item.source) {
     case "doses":
-      return t(`journal.pump.${item.pump}`);
+      return t(`dosing.pump.${item.pump}`);
     case "calibrations":
       return t(`dataExport.column.sensor.${item.probe}`);
     case "firmware_updates":

@@ -1,15 +1,9 @@
-import { SENSOR_TONES } from "@/components/readings/sensor-tone";
-import type { IconGlyph } from "@/design-system";
+import { formatVolume } from "@/components/dosing/dose-text";
+import { PUMP_ICONS, PUMP_TONES } from "@/components/dosing/pump-appearance";
 import type { ActiveDose } from "@/domain/dosing/active-dose";
-import { PUMP_SENSORS, type Pump } from "@/domain/dosing/dose-event";
+import { PUMP_SENSORS } from "@/domain/dosing/dose-event";
 import { type DoseItem, getDoseVolumeMl } from "@/domain/journal/timeline";
 import type { RowFormat, RowView } from "./row-view";
-
-const PUMP_ICONS: Record<Pump, IconGlyph> = {
-  phUp: "arrow-upward",
-  phDown: "arrow-downward",
-  nutrient: "eco",
-};
 
 /** `activePhase` is set for the module's active dose, which is stored as `failed` until it ends. */
 export function createDoseRowView(
@@ -23,18 +17,21 @@ export function createDoseRowView(
   const amount = formatAmount(dose, failure !== null, format);
   return {
     icon: PUMP_ICONS[dose.pump],
-    tone: SENSOR_TONES[PUMP_SENSORS[dose.pump]],
-    title: `${t(`journal.pump.${dose.pump}`)} · ${amount}`,
+    tone: PUMP_TONES[dose.pump],
+    title: `${t(`dosing.pump.${dose.pump}`)} · ${amount}`,
     details: [
-      dose.kind === "reservoir" ? null : t(`journal.dose.kind.${dose.kind}`),
       failure && t(`journal.dose.failure.${failure}`),
       formatResponse(dose, format),
     ],
+    remark:
+      dose.kind === "reservoir"
+        ? undefined
+        : t(`journal.dose.kind.${dose.kind}`),
     status: isInProgress ? activePhase : dose.result,
   };
 }
 
-/** "4 s", "12 of 20 s (14.4 mL)" or "5 s (up to 6 mL)". */
+/** "4 s", "12 of 20 s (14 mL)" or "5 s (up to 6.0 mL)". */
 function formatAmount(
   dose: DoseItem,
   isUpperBound: boolean,
@@ -48,7 +45,7 @@ function formatAmount(
   const volumeMl = getDoseVolumeMl(dose);
   if (volumeMl === null) return runTime;
   const volume = t("journal.volume.mL", {
-    volume: formatters.formatNumber(volumeMl, 1, 0),
+    volume: formatVolume(volumeMl, formatters),
   });
   return `${runTime} (${isUpperBound ? t("journal.dose.maxVolume", { volume }) : volume})`;
 }

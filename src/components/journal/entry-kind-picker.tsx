@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import {
   AppText,
   type ColorTokens,
@@ -14,6 +14,9 @@ import {
 import { ENTRY_KINDS, type EntryKind } from "@/domain/journal/journal-entry";
 import { ENTRY_APPEARANCES } from "./entry-appearance";
 
+/** Fits the longest word of a label, at 100% text size. */
+const OPTION_MIN_WIDTH = 84;
+
 type EntryKindPickerProps = {
   value: EntryKind;
   onChange: (kind: EntryKind) => void;
@@ -25,6 +28,7 @@ export function EntryKindPicker({
 }: EntryKindPickerProps): ReactElement {
   const { t } = useTranslation();
   const styles = useThemedStyles(createStyles);
+  const minWidth = OPTION_MIN_WIDTH * useWindowDimensions().fontScale;
   return (
     <View
       role="radiogroup"
@@ -43,16 +47,16 @@ export function EntryKindPicker({
             aria-label={label}
             aria-checked={isSelected}
             onPress={() => onChange(kind)}
-            style={[styles.option, isSelected && styles.selected]}
+            style={[styles.option, { minWidth }, isSelected && styles.selected]}
           >
             <Icon
               name={icon}
               color={isSelected ? "primaryButtonText" : iconColor}
             />
             <AppText
-              variant="bodyStrong"
+              variant="captionStrong"
+              align="center"
               color={isSelected ? "primaryButtonText" : "textPrimary"}
-              style={styles.label}
             >
               {label}
             </AppText>
@@ -68,16 +72,13 @@ const createStyles = (colors: ColorTokens) =>
     group: { flexDirection: "row", flexWrap: "wrap", gap: spacing.sm },
     option: {
       flexGrow: 1,
-      flexDirection: "row",
+      flexBasis: "30%",
       alignItems: "center",
       justifyContent: "center",
-      gap: 6,
-      maxWidth: "100%",
-      paddingHorizontal: spacing.gap,
-      paddingVertical: spacing.sm,
+      gap: spacing.xxs,
+      padding: spacing.sm,
       borderRadius: radii.control,
       backgroundColor: colors.card,
     },
     selected: { backgroundColor: colors.primaryButton },
-    label: { flexShrink: 1 },
   });

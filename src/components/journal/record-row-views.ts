@@ -13,7 +13,7 @@ import type { Formatters } from "@/i18n/formatters";
 import { ENTRY_APPEARANCES } from "./entry-appearance";
 import type { RowFormat, RowView } from "./row-view";
 
-const MAX_EXCERPT_LENGTH = 72;
+const MAX_EXCERPT_LENGTH = 64;
 
 export function createCalibrationRowView(
   { probe, status, slopePercent }: CalibrationItem,
@@ -66,10 +66,8 @@ export function createEntryRowView(
   return {
     ...ENTRY_APPEARANCES[kind],
     title: isNote ? excerpt : t(`journal.entryTitle.${kind}`),
-    details: [
-      unit && volume && t(`journal.volume.${unit}`, { volume }),
-      isNote ? null : excerpt,
-    ],
+    details: [unit && volume && t(`journal.volume.${unit}`, { volume })],
+    remark: isNote ? undefined : excerpt,
     status: null,
   };
 }

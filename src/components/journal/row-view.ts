@@ -12,6 +12,8 @@ export type RowView = {
   title: string;
   /** Shown after the time. Null and empty entries are omitted. */
   details: (string | null)[];
+  /** Shown on a line of its own. */
+  remark?: string;
   status: RowStatus | null;
 };
 

@@ -21,18 +21,19 @@ type TimelineRowProps = {
 };
 
 export function TimelineRow({
-  view: { icon, tone, title, details, status },
+  view: { icon, tone, title, details, remark, status },
   occurredAt,
   onPress,
 }: TimelineRowProps): ReactElement {
   const { t } = useTranslation();
   const time = useFormatters().formatDate(occurredAt, "time");
+  const detailLine = [time, ...details].filter(Boolean).join(" · ");
   return (
     <ListRow
       icon={icon}
       iconTone={tone}
       title={title}
-      detail={[time, ...details].filter(Boolean).join(" · ")}
+      detail={remark ? `${detailLine}\n${remark}` : detailLine}
       trailing={
         status && (
           <Pill

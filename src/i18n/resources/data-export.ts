@@ -3,11 +3,12 @@ export const dataExport = {
   datasetLabel: "What to export",
   dataset: { readings: "Readings", journal: "Journal" },
   rowCount: {
-    readings_one: "{{count}} reading of pH, EC and temperature",
-    readings_other: "{{count}} readings of pH, EC and temperature",
-    journal_one: "{{count}} dose, calibration, update or note",
-    journal_other: "{{count}} doses, calibrations, updates and notes",
+    readings_one: "{{count}} saved reading",
+    readings_other: "{{count}} saved readings",
+    journal_one: "{{count}} entry, doses included",
+    journal_other: "{{count}} entries, doses included",
   },
+  columnsLabel: "Columns",
   noRows: "Nothing recorded yet",
   footnote:
     "You get a CSV file that opens in any spreadsheet, in your units and this phone's time zone. It goes only where you send it.",
@@ -49,7 +50,7 @@ export const dataExport = {
   type: {
     reservoir: "Dose",
     flowMeasurement: "Flow measurement",
-    external: "Dose not started from this phone",
+    external: "Dose started elsewhere",
     calibration: "Calibration",
     firmware: "Firmware update",
   },

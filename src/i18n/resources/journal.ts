@@ -37,7 +37,6 @@ export const journal = {
     cancelled: "Cancelled",
     unconfirmed: "Unconfirmed",
   },
-  pump: { phUp: "pH Up", phDown: "pH Down", nutrient: "Nutrient" },
   dose: {
     runTime: "{{requestedSec}}\u00a0s",
     partialRunTime: "{{actualSec}}\u00a0of\u00a0{{requestedSec}}\u00a0s",
@@ -49,7 +48,7 @@ export const journal = {
     },
     kind: {
       flowMeasurement: "Flow measurement",
-      external: "Not started from this phone",
+      external: "Started elsewhere",
     },
   },
   calibration: {

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { ColumnPreview } from "@/components/export/column-preview";
 import { DatasetPicker } from "@/components/export/dataset-picker";
 import { ExportProgress } from "@/components/export/export-progress";
 import { Button, Notice, ScreenLayout } from "@/design-system";
@@ -19,7 +20,7 @@ export function ExportForm({
   const [dataset, setDataset] = useState<ExportDataset>(
     rowCounts.readings > 0 ? "readings" : "journal",
   );
-  const { state, startExport, resetExport } = useCsvExport();
+  const { state, columns, startExport, resetExport } = useCsvExport();
 
   if (state.status === "running") {
     return (
@@ -76,6 +77,7 @@ export function ExportForm({
           resetExport();
         }}
       />
+      <ColumnPreview columns={columns[dataset]} />
     </ScreenLayout>
   );
 }

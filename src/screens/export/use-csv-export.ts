@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from "react";
+import { useEffect, useMemo, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { createExportFileName } from "@/components/export/export-file-name";
 import { createJournalColumns } from "@/components/export/journal-columns";
@@ -8,6 +8,7 @@ import type { ExportDataset } from "@/domain/export/export-service";
 import { useFormatters } from "@/i18n/locale-provider";
 import { useKeepAwake } from "@/screens/hooks/use-keep-awake";
 import { useSavedModule } from "@/screens/hooks/use-saved-module";
+import { useSettings } from "@/screens/hooks/use-settings";
 
 type ExportState =
   | { status: "idle" | "shared" | "failed" }
@@ -15,6 +16,7 @@ type ExportState =
 
 type CsvExport = {
   state: ExportState;
+  columns: Record<ExportDataset, { header: string }[]>;
   startExport: (dataset: ExportDataset) => Promise<void>;
   /** Cancels a running export, or clears the result of the last one. */
   resetExport: () => void;
@@ -24,8 +26,19 @@ type CsvExport = {
 export function useCsvExport(): CsvExport {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
-  const { exporter, settings } = useAppServices();
+  const { exporter } = useAppServices();
   const { hardwareId, nickname } = useSavedModule();
+  const units = useSettings(({ tempUnit, nutrientUnit }) => ({
+    tempUnit,
+    nutrientUnit,
+  }));
+  const columns = useMemo(
+    () => ({
+      readings: createReadingColumns(units, t),
+      journal: createJournalColumns(units, t),
+    }),
+    [units, t],
+  );
   const [state, setState] = useState<ExportState>({ status: "idle" });
   const controller = useRef<AbortController>(null);
   useKeepAwake(state.status === "running");
@@ -37,7 +50,6 @@ export function useCsvExport(): CsvExport {
     const updateState = (nextState: ExportState): void => {
       if (!signal.aborted) setState(nextState);
     };
-    const units = settings.store.getState();
     const datasetName = t(`dataExport.dataset.${dataset}`);
     const request = {
       moduleId: hardwareId,
@@ -51,11 +63,12 @@ export function useCsvExport(): CsvExport {
     request.onProgress(0);
     try {
       if (dataset === "readings") {
-        const columns = createReadingColumns(units, t);
-        await exporter.exportReadings({ ...request, columns });
+        await exporter.exportReadings({
+          ...request,
+          columns: columns.readings,
+        });
       } else {
-        const columns = createJournalColumns(units, t);
-        await exporter.exportJournal({ ...request, columns });
+        await exporter.exportJournal({ ...request, columns: columns.journal });
       }
       updateState({ status: "shared" });
     } catch {
@@ -68,5 +81,5 @@ export function useCsvExport(): CsvExport {
     setState({ status: "idle" });
   };
 
-  return { state, startExport, resetExport };
+  return { state, columns, startExport, resetExport };
 }

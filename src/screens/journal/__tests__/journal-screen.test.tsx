@@ -19,8 +19,8 @@ installFakeTimers();
 
 async function renderJournal(
   seedRows?: (seeder: TimelineSeeder) => Promise<void>,
-  module = new FakeModule(),
 ) {
+  const module = new FakeModule();
   const { dependencies } = await renderDashboard({
     module,
     prepareData: ({ database }) =>
@@ -147,6 +147,17 @@ describe("entries", () => {
     await pressButton("Delete");
 
     expect(screen.getByText("Nothing here yet")).toBeVisible();
+  });
+
+  it("offers to reset dose learning after a reservoir change", async () => {
+    await renderJournal();
+    await pressButton("Add entry");
+    await pressControl("radio", "Reservoir change");
+    await pressButton("Save");
+
+    await pressButton("Keep what is learned");
+
+    expect(screen.getByText("Reservoir changed")).toBeVisible();
   });
 
   it("keeps typed text when leaving is declined", async () => {
