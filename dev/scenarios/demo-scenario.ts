@@ -4,7 +4,7 @@ import type { SimulatedModules } from "../simulated-modules";
 import type { SimulatorStorage } from "../simulator-storage";
 import { createCalibrationRows } from "./demo-calibrations";
 import type { DemoContext } from "./demo-context";
-import { createDoseRows } from "./demo-doses";
+import { createDoseRows, createDosingSettingsRows } from "./demo-doses";
 import { createJournalEntryRows } from "./demo-journal-entries";
 import { createModuleRows } from "./demo-modules";
 import { createReadingRows } from "./demo-readings";
@@ -20,6 +20,7 @@ const ROW_FACTORIES: Record<string, (context: DemoContext) => TableRow[]> = {
   relay_channels: createRelayChannelRows,
   readings: createReadingRows,
   doses: createDoseRows,
+  dosing_settings: createDosingSettingsRows,
   calibrations: createCalibrationRows,
   journal_entries: createJournalEntryRows,
 };

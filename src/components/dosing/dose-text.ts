@@ -41,3 +41,14 @@ export function describeDoseFailure(
         : describeCommandFailure(outcome, t);
   }
 }
+
+/** "72 mL/min" */
+export function describeFlowRate(
+  flowRateMlPerSec: number | null,
+  formatters: Formatters,
+  t: TFunction,
+): string {
+  if (flowRateMlPerSec === null) return t("dosing.settings.notMeasured");
+  const rate = formatVolume(flowRateMlPerSec * SECONDS_PER_MINUTE, formatters);
+  return t("dosing.settings.flowRate", { rate });
+}

@@ -152,13 +152,12 @@ export const dosing = {
   reset: {
     title: "New bottle or volume",
     body: "A different strength or amount of water changes what a dose does. Reset a pump, and its suggestions start again from a 1 s test dose. The Dose log is kept.",
-    learned_one: "1 measured dose",
-    learned_other: "{{count}} measured doses",
+    learned_one: "From 1 dose",
+    learned_other: "From {{count}} doses",
     nothingLearned: "Nothing learned yet",
     reset: "Reset",
     resetPump: "Reset {{pump}}",
     resetAll: "Reset all pumps",
-    keep: "Keep what is learned",
     allDone: "All pumps will learn afresh.",
   },
   flow: {
