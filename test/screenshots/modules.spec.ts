@@ -46,7 +46,7 @@ for (const [name, query] of [
 
 test("storage error", async ({ app }) => {
   await app.open("?storage=broken");
-  await expect(app.page.getByText("Try again")).toBeVisible();
+  await expect(app.page.getByText("Can't open your saved data")).toBeVisible();
   await app.capture("storage-error");
 });
 
@@ -149,7 +149,7 @@ test("relays", async ({ app }) => {
   await app.controlSimulator(({ storage }) => {
     storage.database.isDiskFull = true;
   });
-  await pressButton(app, /^Rename Water/);
+  await pressButton(app, /^Rename Circulation/);
   await app.page.getByLabel("Label").fill("Main circulation pump #1");
   await pressButton(app, "Save");
   await app.capture("relays-rename-disk-full");

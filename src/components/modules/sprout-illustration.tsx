@@ -3,8 +3,7 @@ import { StyleSheet, useWindowDimensions } from "react-native";
 import Svg, { Path } from "react-native-svg";
 import { Surface, useColorTokens } from "@/design-system";
 
-const WATER_EDGE =
-  "M-240 184q30-12 60-4t60 0t60-4t60 8q45-14 90-5t90 7t90-8t84 4t60 0t60-4t60 6t60-2";
+const WATER_EDGE = "M-240 184q60-14 120 0t120 0t120 0t120 0t120 0t120 0t120 0";
 const MAX_HEIGHT = 300;
 const WINDOW_HEIGHT_SHARE = 0.33;
 

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { AppText, Surface, spacing, toneColorNames } from "@/design-system";
 import { useFormatters } from "@/i18n/locale-provider";
 import {
@@ -10,6 +10,9 @@ import {
 } from "./sensor-tile-view";
 import { describeSensorValue, type SensorView } from "./sensor-view";
 import { StabilityBadge } from "./stability-badge";
+
+/** Below this window width, the note beside an EC value needs the smaller type to stay on one line. */
+const NARROW_WIDTH = 360;
 
 type SensorTileProps = {
   view: SensorView;
@@ -25,6 +28,7 @@ export function SensorTile({
 }: SensorTileProps): ReactElement {
   const { t } = useTranslation();
   const note = getSensorNote(view, t, useFormatters(), Date.now());
+  const isNarrow = useWindowDimensions().width < NARROW_WIDTH;
   const tone = getSensorTone(view);
   const isError = view.kind === "probeError";
   const hasBadge = view.kind === "live";
@@ -79,7 +83,7 @@ export function SensorTile({
             <View style={styles.aside}>
               {hasBadge && <StabilityBadge isStable={view.isStable} />}
               <AppText
-                variant="detail"
+                variant={isNarrow ? "detailSmall" : "detail"}
                 align="right"
                 color={view.deviation ? "warning" : "textSubdued"}
               >
@@ -99,7 +103,7 @@ const styles = StyleSheet.create({
   content: {
     flexDirection: "row",
     flexWrap: "wrap",
-    columnGap: spacing.sm,
+    columnGap: spacing.xs,
     paddingHorizontal: spacing.gutter,
     paddingTop: 15,
   },

@@ -68,6 +68,8 @@ export const modules = {
     emptyTitle: "No modules found",
     emptyBody:
       "Check that your module is powered on and close by, and that no other phone is connected to it.",
+    blockedTitle: "Not searching yet",
+    blockedBody: "Modules close by will appear here.",
     locationOffTitle: "Location is off",
     locationOffBody:
       "This version of Android only finds Bluetooth devices while Location is on. Tankside never uses your location.",

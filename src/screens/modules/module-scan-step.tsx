@@ -4,15 +4,9 @@ import { useStore } from "zustand";
 import { AdvertisementRow } from "@/components/modules/advertisement-row";
 import { ScanPulse } from "@/components/modules/scan-pulse";
 import { useAppServices } from "@/composition/services-context";
-import {
-  Button,
-  EmptyState,
-  Notice,
-  RowGroup,
-  ScreenLayout,
-} from "@/design-system";
+import { Button, EmptyState, RowGroup, ScreenLayout } from "@/design-system";
 import type { PairingState } from "@/domain/modules/module-pairing";
-import { BluetoothNotice } from "./bluetooth-notice";
+import { ScanProblemNotice } from "./scan-problem-notice";
 import { ScanProgress } from "./scan-progress";
 
 type ModuleScanStepProps = {
@@ -27,8 +21,7 @@ export function ModuleScanStep({
   onOpenModule,
 }: ModuleScanStepProps): ReactElement {
   const { t } = useTranslation();
-  const { bluetooth, dependencies, pairing, savedModules, scanner } =
-    useAppServices();
+  const { bluetooth, pairing, savedModules, scanner } = useAppServices();
   const { phase, endsAtMs, advertisements } = useStore(scanner.store);
   const hasProblem = useStore(
     bluetooth.store,
@@ -51,6 +44,7 @@ export function ModuleScanStep({
     if (hardwareId) onOpenModule(hardwareId);
   };
   const isSearching = phase === "scanning" || phase === "waiting";
+  const isBlocked = hasProblem || phase === "locationOff" || phase === "failed";
   const isEmpty = phase === "finished" && advertisements.length === 0;
 
   return (
@@ -68,46 +62,28 @@ export function ModuleScanStep({
         )
       }
     >
-      <BluetoothNotice />
-      {phase === "locationOff" && (
-        <Notice
-          tone="warning"
-          icon="location-off"
-          title={t("modules.scan.locationOffTitle")}
-          body={t("modules.scan.locationOffBody")}
-          action={{
-            label: t("connection.openSettings"),
-            onPress: () =>
-              void dependencies.systemSettings.openLocationSettings(),
-          }}
-        />
-      )}
-      {phase === "failed" && (
-        <Notice
-          tone="error"
-          icon="error-outline"
-          title={t("modules.scan.failedTitle")}
-          body={t("modules.scan.failedBody")}
-        />
-      )}
-      {pairingState.phase === "failed" && !hasProblem && (
-        <Notice
-          tone="error"
-          icon="bluetooth-disabled"
-          title={t(`connection.failure.${pairingState.failure}.title`)}
-          body={t(`connection.failure.${pairingState.failure}.body`)}
-        />
-      )}
-      {isEmpty ? (
+      <ScanProblemNotice
+        phase={phase}
+        pairingFailure={
+          pairingState.phase === "failed" ? pairingState.failure : null
+        }
+      />
+      {isEmpty && (
         <EmptyState
           icon="search-off"
           title={t("modules.scan.emptyTitle")}
           body={t("modules.scan.emptyBody")}
         />
-      ) : (
-        pairingState.phase !== "failed" && (
-          <ScanPulse isActive={phase === "scanning"} />
-        )
+      )}
+      {isBlocked && (
+        <EmptyState
+          icon="sensors-off"
+          title={t("modules.scan.blockedTitle")}
+          body={t("modules.scan.blockedBody")}
+        />
+      )}
+      {!isEmpty && !isBlocked && pairingState.phase !== "failed" && (
+        <ScanPulse isActive={phase === "scanning"} />
       )}
       {isSearching && <ScanProgress phase={phase} endsAtMs={endsAtMs} />}
       {advertisements.length > 0 && (
