@@ -47,11 +47,14 @@ export class SimulatedPhone {
     this.permissions.status = status;
     this.permissions.nextRequestResult = status;
     const state = this.bleCentral.getState();
-    if (status === "granted" && state === "unauthorized") {
+    if (status !== "blocked" && state === "unauthorized") {
       this.bleCentral.setState("poweredOn");
     }
-    if (status !== "granted" && state === "poweredOn") {
+    if (status === "blocked" && state === "poweredOn") {
       this.bleCentral.setState("unauthorized");
+    }
+    if (status === "denied") {
+      for (const module of this.bleCentral.modules) module.dropLink();
     }
   }
 
