@@ -52,7 +52,7 @@ describe("a dose tapped while the module is off and the link looks up", () => {
   it("is not resent when the module is back", async () => {
     const module = await tapDose();
 
-    module.setPowerState("on");
+    await applyChange(() => module.setPowerState("on"));
     await advanceTimers(30_000);
 
     expect(screen.getByText("Connected")).toBeOnTheScreen();
