@@ -1,4 +1,7 @@
-import type { ProbeLocation } from "@test/fakes/module/fake-probes";
+import type {
+  EcProbeCondition,
+  ProbeLocation,
+} from "@test/fakes/module/fake-probes";
 import type { ReactNode } from "react";
 import {
   Chip,
@@ -12,6 +15,11 @@ const SHARED_LOCATIONS: [string, ProbeLocation][] = [
   ["Reservoir", "reservoir"],
   ["Air", "air"],
 ];
+const SHARED_CONDITIONS: [string, EcProbeCondition][] = [
+  ["Healthy", "healthy"],
+  ["Dirty", "dirty"],
+  ["Worn", "worn"],
+];
 
 export function ProbesSection({ module }: SectionProps): ReactNode {
   const { probes } = module;
@@ -20,6 +28,17 @@ export function ProbesSection({ module }: SectionProps): ReactNode {
       title="Probes"
       status={probes.isCalibrating ? "calibrating" : "measuring"}
     >
+      <ChoiceRow
+        label="In the wizard"
+        options={[
+          ["Moves by itself", true],
+          ["Moved by hand", false],
+        ]}
+        value={probes.grower.isEnabled}
+        onChange={(isEnabled) => {
+          probes.grower.isEnabled = isEnabled;
+        }}
+      />
       <ChoiceRow
         label="pH probe in"
         options={[...SHARED_LOCATIONS, ["7.00", 7], ["4.00", 4], ["10.00", 10]]}
@@ -34,14 +53,15 @@ export function ProbesSection({ module }: SectionProps): ReactNode {
       />
       <ChoiceRow
         label="pH probe is"
-        options={[
-          ["Healthy", "healthy"],
-          ["Dirty", "dirty"],
-          ["Worn", "worn"],
-          ["Amplified", "amplified"],
-        ]}
+        options={[...SHARED_CONDITIONS, ["Amplified", "amplified"]]}
         value={probes.getPhCondition()}
         onChange={(condition) => probes.setPhCondition(condition)}
+      />
+      <ChoiceRow
+        label="EC probe is"
+        options={SHARED_CONDITIONS}
+        value={probes.getEcCondition()}
+        onChange={(condition) => probes.setEcCondition(condition)}
       />
       <ControlRow label="Drift">
         <Chip

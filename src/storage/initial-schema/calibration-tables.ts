@@ -10,7 +10,14 @@ CREATE TABLE calibrations (
   temp_c REAL,
   slope_percent REAL,
   completed_at INTEGER NOT NULL,
-  status TEXT NOT NULL
+  status TEXT NOT NULL,
+  is_new_probe INTEGER NOT NULL DEFAULT 0
 );
 CREATE INDEX calibrations_by_time ON calibrations (module_id, completed_at, id);
+CREATE TABLE calibration_flags (
+  module_id TEXT PRIMARY KEY REFERENCES modules ON DELETE CASCADE,
+  is_ph_out_of_reservoir INTEGER NOT NULL,
+  is_ec_out_of_reservoir INTEGER NOT NULL,
+  is_cancel_pending INTEGER NOT NULL
+);
 `;

@@ -1,4 +1,5 @@
 import { type RandomSource, sampleNoise } from "../seeded-random";
+import { FakeGrower } from "./fake-grower";
 import type { FakeReservoir } from "./fake-reservoir";
 import {
   type CommandReply,
@@ -10,7 +11,8 @@ import {
 export type ProbeName = "ph" | "ec";
 /** A number is a solution of that pH or mS/cm. */
 export type ProbeLocation = "reservoir" | "air" | number;
-export type PhProbeCondition = "healthy" | "dirty" | "worn" | "amplified";
+export type EcProbeCondition = "healthy" | "dirty" | "worn";
+export type PhProbeCondition = EcProbeCondition | "amplified";
 export type ProbeSample = { value: number; mv: number; isStable: boolean };
 
 /** mV = offset + slope × signal, where signal is (7 − pH) or mS/cm. */
@@ -32,7 +34,11 @@ const PH_ELECTRODES: Record<PhProbeCondition, LinearResponse> = {
   worn: { slope: 46, offset: 66 },
   amplified: { slope: 175, offset: 1500 },
 };
-const EC_ELECTRODE: LinearResponse = { slope: 218.5, offset: 0 };
+const EC_ELECTRODES: Record<EcProbeCondition, LinearResponse> = {
+  healthy: { slope: 218.5, offset: 0 },
+  dirty: { slope: 175, offset: 0 },
+  worn: { slope: 130, offset: 0 },
+};
 const VALUES_IN_AIR = { ph: 7.8, ec: 0 };
 const RESERVOIR_QUANTITIES = { ph: "ph", ec: "ecMsCm" } as const;
 const SETTLING_TIME_CONSTANT_MS = 1700;
@@ -67,11 +73,16 @@ function fitLeastSquares(points: CalibrationPoint[]): LinearResponse {
 
 /** The pH and EC probes, and the `cal_*` commands. */
 export class FakeProbes {
+  readonly grower = new FakeGrower((probe, location) =>
+    this.moveProbe(probe, location),
+  );
+
   private readonly states: Record<ProbeName, ProbeState> = {
     ph: createProbeState(PH_ELECTRODES.healthy),
-    ec: createProbeState(EC_ELECTRODE),
+    ec: createProbeState(EC_ELECTRODES.healthy),
   };
   private phCondition: PhProbeCondition = "healthy";
+  private ecCondition: EcProbeCondition = "healthy";
   private session: { probe: ProbeName; points: CalibrationPoint[] } | null =
     null;
   private readonly reservoir: FakeReservoir;
@@ -98,6 +109,7 @@ export class FakeProbes {
 
   /** The probe then settles in about 10 s. In air it never reports stable. */
   moveProbe(probe: ProbeName, location: ProbeLocation): void {
+    this.grower.cancelPendingMove();
     const sensedValue = this.getTrueValue(probe) + this.getSettlingError(probe);
     const state = this.states[probe];
     state.location = location;
@@ -113,6 +125,15 @@ export class FakeProbes {
   setPhCondition(condition: PhProbeCondition): void {
     this.phCondition = condition;
     this.states.ph.electrode = PH_ELECTRODES[condition];
+  }
+
+  getEcCondition(): EcProbeCondition {
+    return this.ecCondition;
+  }
+
+  setEcCondition(condition: EcProbeCondition): void {
+    this.ecCondition = condition;
+    this.states.ec.electrode = EC_ELECTRODES[condition];
   }
 
   /** Makes pH read about 0.3 high, or EC about 11% high, until the next calibration. */
@@ -168,6 +189,7 @@ export class FakeProbes {
   }
 
   cancelCalibration(): void {
+    if (this.session) this.grower.returnToReservoir(this.session.probe);
     this.session = null;
   }
 
@@ -175,6 +197,7 @@ export class FakeProbes {
     if (probe !== "ph" && probe !== "ec") return createRefusal("bad_probe");
     if (mode !== "single" && mode !== "multi") return createRefusal("bad_mode");
     this.session = { probe, points: [] };
+    this.grower.moveToSolution(probe, 0);
     return { ok: true };
   }
 
@@ -189,6 +212,7 @@ export class FakeProbes {
       ...points.filter((point) => point.signal !== signal),
       { signal, mv },
     ];
+    this.grower.moveToSolution(probe, this.session.points.length);
     return { ok: true, mv };
   }
 
@@ -202,6 +226,7 @@ export class FakeProbes {
       return createRefusal("bad_points");
     }
     this.states[this.session.probe].calibration = calibration;
+    this.grower.returnToReservoir(this.session.probe);
     this.session = null;
     return {
       ok: true,
