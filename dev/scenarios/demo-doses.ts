@@ -58,7 +58,7 @@ export function createDoseRows(context: DemoContext): TableRow[] {
 export function createDosingSettingsRows({ tent }: DemoContext): TableRow[] {
   const settings: DosingSettings = {
     ...DEFAULT_DOSING_SETTINGS,
-    runSec: { phUp: 5, phDown: 4, nutrient: 15 },
+    runSec: { phUp: 5, phDown: 4, nutrient: 6 },
     flowRateMlPerSec: {
       phUp: FLOW_RATE_ML_PER_SEC,
       phDown: FLOW_RATE_ML_PER_SEC,

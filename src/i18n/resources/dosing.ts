@@ -27,8 +27,7 @@ export const dosing = {
     progress: "Dose progress",
     explanation: {
       starting: "Waiting for the module to confirm.",
-      unconfirmed:
-        "The module has gone quiet. Count this dose as given, and don't repeat it.",
+      unconfirmed: "The module has gone quiet. Count this dose as given.",
       stopping: "Waiting for the module to confirm that the pump is off.",
     },
   },
@@ -55,10 +54,12 @@ export const dosing = {
     expected_one: "About {{value}}, going by your last measured dose.",
     expected_other: "About {{value}}, going by your last {{count}} doses.",
     testDose: "Try a {{seconds}} s test dose of {{pump}}",
-    testDoseBody: "Tankside measures what it does, then suggests how much.",
+    testDoseBody: "Its effect shows how much you need.",
     dilute: "Dilute your {{pump}}",
     diluteBody:
       "Even 1 s would go past your target. Dilute it, then choose New bottle or volume in this module's settings.",
+    settling: "The reading is settling",
+    settlingBody: "A suggestion follows once it is stable.",
     addWater: "Add water",
     addWaterBody:
       "EC is above target. Top up with plain water, a little at a time.",

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { CompactReading } from "@/components/readings/compact-reading";
@@ -8,7 +8,7 @@ import { useFormatters } from "@/i18n/locale-provider";
 import { useSensorView } from "@/screens/hooks/use-sensor-view";
 
 /** The two readings that the pumps move. */
-export function DosingReadings(): ReactElement {
+export const DosingReadings = memo(function DosingReadings(): ReactElement {
   const { t } = useTranslation();
   const { formatMoment } = useFormatters();
   const ph = useSensorView("ph");
@@ -36,7 +36,7 @@ export function DosingReadings(): ReactElement {
       )}
     </Surface>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: {

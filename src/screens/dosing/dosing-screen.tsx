@@ -1,20 +1,14 @@
-import { useNavigation } from "@react-navigation/native";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { useModuleServices } from "@/composition/services-context";
-import {
-  Button,
-  listContentStyle,
-  Notice,
-  ScreenLayout,
-} from "@/design-system";
+import { listContentStyle, Notice, ScreenLayout } from "@/design-system";
 import type { PlannedDose } from "@/domain/dosing/advice/safeguards";
 import { PUMPS } from "@/domain/dosing/dose-event";
 import { useFocusedStore } from "@/screens/hooks/use-focused-store";
-import { ModuleHeader } from "@/screens/modules/module-header";
 import { ReconnectPrompt } from "@/screens/modules/reconnect-prompt";
 import { DoseConfirmationSheet } from "./dose-confirmation-sheet";
+import { DosingHeader } from "./dosing-header";
 import { DosingReadings } from "./dosing-readings";
 import { ActivePumpCard, IdlePumpCard } from "./pump-cards";
 import { VisibleStopContext } from "./stop-bars";
@@ -24,7 +18,6 @@ import { useDoseFeedback } from "./use-dose-feedback";
 
 export function DosingScreen(): ReactElement {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { hardwareId, availability, dosing, doseAdvisor } = useModuleServices();
   const blockReason = useFocusedStore(
     availability.store,
@@ -47,23 +40,10 @@ export function DosingScreen(): ReactElement {
     else startDose(dose);
   };
 
-  const doseLogButton = (
-    <Button
-      variant="surface"
-      size="compact"
-      icon="history"
-      label={t("dosing.log.title")}
-      onPress={() => navigation.navigate("DoseLog", { hardwareId })}
-    />
-  );
   return (
     <>
       <VisibleStopContext value={cards.isStopInView ? hardwareId : null}>
-        <ScreenLayout
-          hasTabBar
-          scrollable={false}
-          header={<ModuleHeader trailing={doseLogButton} />}
-        >
+        <ScreenLayout hasTabBar scrollable={false} header={<DosingHeader />}>
           <ScrollView
             {...cards.scrollProps}
             contentContainerStyle={listContentStyle}

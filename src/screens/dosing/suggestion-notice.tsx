@@ -1,3 +1,4 @@
+import noop from "lodash/noop";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { AccessibilityInfo } from "react-native";
@@ -24,6 +25,20 @@ export function SuggestionNotice({
   );
   if (!suggestion) return null;
 
+  if (suggestion.kind === "awaitStableReading") {
+    // It has the size of a suggestion, so that a change of stability does not move the Dose buttons.
+    return (
+      <Notice
+        title={t("dosing.suggestion.settling")}
+        body={t("dosing.suggestion.settlingBody")}
+        action={{
+          label: t("dosing.suggestion.use"),
+          disabled: true,
+          onPress: noop,
+        }}
+      />
+    );
+  }
   if (suggestion.kind === "addWater") {
     return (
       <Notice

@@ -12,6 +12,7 @@ import {
   getBandPosition,
   getLiveValue,
   getSettledValue,
+  isEcTooLow,
   PUMP_DIRECTIONS,
 } from "./advice-context";
 import { findMixing } from "./mixing";
@@ -40,17 +41,20 @@ export type Suggestion =
   | { kind: "testDose"; pump: Pump; runSec: number }
   /** The shortest run would cross the whole band. */
   | { kind: "dilute"; pump: Pump }
-  | { kind: "addWater" };
+  | { kind: "addWater" }
+  /** The reading that comes next is out of band, and not stable yet. */
+  | { kind: "awaitStableReading" };
 
-/** The one next step, or null when there is none or the grower should wait. */
+/** The one next step, or null when both readings are in band or a safeguard applies. */
 export function suggestNextStep(context: AdviceContext): Suggestion | null {
-  if (findMixing(context, "ph")) return null;
+  if (findMixing(context, "ph") || isEcTooLow(context)) return null;
   for (const sensor of getCorrectionOrder(context)) {
     const value = getLiveValue(context, sensor);
     if (value === null) continue;
     const position = getBandPosition(context, sensor, value);
     if (position === "inside") continue;
-    if (getSettledValue(context, sensor) === null) return null;
+    if (getSettledValue(context, sensor) === null)
+      return { kind: "awaitStableReading" };
     if (sensor === "ec" && position === "above") return { kind: "addWater" };
     const phPump = position === "above" ? "phDown" : "phUp";
     const pump = sensor === "ph" ? phPump : "nutrient";
