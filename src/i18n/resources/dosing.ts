@@ -62,7 +62,7 @@ export const dosing = {
     settlingBody: "A suggestion follows once it is stable.",
     addWater: "Add water",
     addWaterBody:
-      "EC is above target. Top up with plain water, a little at a time.",
+      "EC is high. Top up a little at a time.",
     use: "Use",
     applied: "{{pump}} is set to {{seconds}} s. Tap Dose when you're ready.",
   },

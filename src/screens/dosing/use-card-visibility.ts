@@ -25,6 +25,7 @@ export function useCardVisibility(activePump: Pump | null): CardVisibility {
   const viewport = useRef({ y: 0, height: 0 });
   const cards = useRef(new Map<Pump, LayoutRectangle>());
   const [hiddenPump, setHiddenPump] = useState<Pump | null>(null);
+  const isStopInView = activePump === null || activePump !== hiddenPump;
 
   const updateVisibility = (): void => {
     const card = activePump && cards.current.get(activePump);
@@ -45,7 +46,7 @@ export function useCardVisibility(activePump: Pump | null): CardVisibility {
 
   return {
     revealCard,
-    isStopInView: activePump !== hiddenPump,
+    isStopInView,
     onCardLayout: (pump, { nativeEvent }) => {
       cards.current.set(pump, nativeEvent.layout);
       if (pump === activePump) revealCard(pump);
@@ -59,7 +60,9 @@ export function useCardVisibility(activePump: Pump | null): CardVisibility {
         updateVisibility();
       },
       onLayout: ({ nativeEvent }) => {
-        viewport.current.height = nativeEvent.layout.height;
+        // The Stop bar's own height is ignored, or the bar would hide the button it stands in for.
+        const minHeight = isStopInView ? 0 : viewport.current.height;
+        viewport.current.height = Math.max(nativeEvent.layout.height, minHeight);
         updateVisibility();
       },
     },
