@@ -8,12 +8,28 @@ import { captureNextPoint, startWizard } from "@test/support/calibration-steps";
 import { installFakeTimers } from "@test/support/fake-timers";
 import {
   advanceTimers,
+  applyChange,
   pressButton,
   renderDashboard,
 } from "@test/support/render-app";
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
+import { DeviceEventEmitter, Platform } from "react-native";
 
 installFakeTimers();
+
+/** Android's back button, or the end of iOS's back gesture. */
+async function performSystemBack() {
+  await applyChange(() => {
+    if (Platform.OS === "android") {
+      DeviceEventEmitter.emit("hardwareBackPress");
+    } else {
+      fireEvent(screen.getByText("Calibrate pH"), "dismissed", {
+        nativeEvent: { dismissCount: 1 },
+      });
+    }
+  });
+  await advanceTimers(100);
+}
 
 it("AC-8 enables Capture only when stable, then commits pH 7.00 and 4.00 and stores an ok record", async () => {
   const { dependencies } = await renderDashboard();
@@ -40,18 +56,24 @@ it("AC-8 enables Capture only when stable, then commits pH 7.00 and 4.00 and sto
   ]);
 });
 
-it("AC-9 sends cal_cancel and stores a cancelled record when the grower goes back", async () => {
-  const { dependencies, module } = await renderDashboard();
-  await startWizard();
-  await captureNextPoint();
+it.each([
+  ["the close button", () => pressButton("Close")],
+  ["the system's back action", performSystemBack],
+])(
+  "AC-9 sends cal_cancel and stores a cancelled record after %s",
+  async (_, leaveWizard) => {
+    const { dependencies, module } = await renderDashboard();
+    await startWizard();
+    await captureNextPoint();
 
-  await pressButton("Close");
+    await leaveWizard();
 
-  expect(getCalibrationCommandNames(module).at(-1)).toBe("cal_cancel");
-  expect(await listStoredCalibrations(dependencies)).toMatchObject([
-    { status: "cancelled" },
-  ]);
-});
+    expect(getCalibrationCommandNames(module).at(-1)).toBe("cal_cancel");
+    expect(await listStoredCalibrations(dependencies)).toMatchObject([
+      { status: "cancelled" },
+    ]);
+  },
+);
 
 it.each([
   ["pH", "One point", "single", [7]],

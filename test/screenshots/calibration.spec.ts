@@ -96,7 +96,7 @@ test("pH calibration problems", async ({ app, page }) => {
     modules[0].acks.dropNextAcks(1, "cal_commit"),
   );
   await pressButton(page, "Commit anyway");
-  await app.advanceTime(3500);
+  await expect(page.getByText("Module did not respond")).toBeVisible();
   await app.capture("calibration-unconfirmed");
   await pressButton(page, "Retry");
   await expect(page.getByText("1. Rinse")).toBeVisible();

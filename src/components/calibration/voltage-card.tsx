@@ -96,6 +96,6 @@ const styles = StyleSheet.create({
     alignItems: "baseline",
     columnGap: 6,
   },
-  trace: { height: 104 },
-  compactTrace: { height: 56 },
+  trace: { height: 112, marginTop: spacing.gap },
+  compactTrace: { height: 56, marginTop: spacing.xs },
 });

@@ -2,9 +2,9 @@ export const calibration = {
   title: "Calibrate",
   wizardTitle: "Calibrate {{probe}}",
   probeName: "{{probe}} probe",
-  millivolts: "{{value}} mV",
+  millivolts: "{{value}}\u00a0mV",
   percent: "{{value}}%",
-  reference: { ph: "pH {{value}}", ec: "{{value}} mS/cm" },
+  reference: { ph: "pH\u00a0{{value}}", ec: "{{value}}\u00a0mS/cm" },
   solution: { ph: "{{reference}} buffer", ec: "{{reference}} standard" },
   mode: { single: "Single-point", multi: "Multi-point" },
   status: {
@@ -23,7 +23,7 @@ export const calibration = {
   summary: {
     never: "Not calibrated with this phone",
     calibrated: "Calibrated {{age}}",
-    due: "Due · last done {{age}}",
+    due: "Due · last {{age}}",
     unconfirmed: "Last calibration not confirmed",
     ungraded: "Calibration",
     good: "Probe is healthy",
@@ -39,7 +39,7 @@ export const calibration = {
   },
   probeReturn: {
     title: "The {{probe}} probe is out of the reservoir",
-    body: "Rinse it and put it back. Until then its readings stay out of your history.",
+    body: "Rinse it and put it back. Until then it is not logged.",
     confirm: "Probe is back in the reservoir",
   },
   progress: {
@@ -49,8 +49,8 @@ export const calibration = {
   setup: {
     modeLabel: "How many points",
     points: {
-      one: { label: "One point", detail: "A quick correction only" },
-      two: { label: "Two points", detail: "Recommended. Checks the probe too" },
+      one: { label: "One point", detail: "Quick, with no health check" },
+      two: { label: "Two points", detail: "Recommended" },
       three: { label: "Three points", detail: "Adds pH 10.00, for high pH" },
     },
     suppliesLabel: "Have ready",
@@ -81,7 +81,7 @@ export const calibration = {
   },
   measure: {
     title: "Keep the probe in the {{solution}}",
-    body: "Stir gently, then leave it still until the reading settles.",
+    body: "Stir gently, then wait for Stable.",
     voltage: "Probe voltage",
     unit: "mV",
     waiting: "Waiting",
@@ -122,7 +122,7 @@ export const calibration = {
     ungraded: "Not graded",
     slopeOfIdeal: "Slope {{percent}} of ideal",
     slopeOfBaseline: "Slope {{percent}} of its first calibration",
-    offset: "Offset {{voltage}}",
+    offset: "Offset\u00a0{{voltage}}",
     lastTime: "Last time {{percent}}",
     nextDue: "Next due {{day}}",
     assumedTemperature:
@@ -149,17 +149,17 @@ export const calibration = {
     },
     rejected: {
       title: "The module refused the calibration",
-      body: "It still uses the old one. Retry sends the same points again.",
+      body: "Nothing was changed. Retry sends the same points again.",
     },
     failed: {
       title: "Calibration interrupted",
-      body: "The module still uses the old calibration. Stay close to it and retry from the first point.",
+      body: "Nothing was changed on the module. Stay close to it and retry from the first point.",
     },
     unconfirmed: {
       title: "Module did not respond",
       body: "There is no way to tell which calibration it now uses. Retry from the first point before you trust this probe.",
     },
-    startAgain: "Start again from the first point",
+    startAgain: "Start again",
     slope: "Slope",
     offset: "Offset",
     slopeValue: { ph: "{{value}} mV/pH", ec: "{{value}} mV per mS/cm" },
