@@ -54,7 +54,6 @@ export function HistoryChart({
   );
   const gesture = useMemo(() => {
     const drag = Gesture.Pan()
-      .withTestId("chart-drag")
       .runOnJS(true)
       .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
       .failOffsetY([-DRAG_THRESHOLD, DRAG_THRESHOLD])
