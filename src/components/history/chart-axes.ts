@@ -5,15 +5,15 @@ import type { DisplayUnit } from "@/domain/readings/display-unit";
 import type { ValueRange } from "@/domain/readings/sensor";
 import type { DateStyle, Formatters } from "@/i18n/formatters";
 
-export type Scale = ScaleLinear<number, number>;
+type Scale = ScaleLinear<number, number>;
 export type AxisLabel = { position: number; text: string };
 
 /** The advance of one character of the axis font, which is monospaced. */
-export const CHARACTER_WIDTH = 6.8;
+const CHARACTER_WIDTH = 6.8;
 
 const VALUE_TICK_COUNT = 4;
 /** Free space above and below the plotted values, as a share of their span. */
-const VALUE_MARGIN = 0.06;
+const VALUE_MARGIN = 0.15;
 /** In steps of the last displayed digit. It keeps ticks distinct for a narrow band. */
 const MIN_SPAN_STEP_COUNT = 10;
 const MIN_LABEL_GAP = 14;
@@ -42,7 +42,7 @@ export function createValueAxis(
   const scale = scaleLinear(
     [Math.max(floor, extent.min - margin), extent.max + margin],
     [plot.bottom, plot.top],
-  ).nice(2 * VALUE_TICK_COUNT);
+  );
   const ticks = scale.ticks(VALUE_TICK_COUNT);
   const [firstTick = 0, secondTick = 1] = ticks;
   const step = Number((secondTick - firstTick).toPrecision(1));

@@ -22,11 +22,11 @@ export const TIME_LABEL_Y = CHART_HEIGHT - 14;
 export const DOSE_MARKER_Y = CHART_HEIGHT - 42;
 export const VALUE_LABEL_GAP = 10;
 
-const PLOT_TOP = 22;
+const PLOT_TOP = 16;
 const SIDE_MARGIN = 10;
 const RIGHT_MARGIN = 16;
 
-export type ChartInput = {
+type ChartInput = {
   data: ChartData;
   band: TargetBand;
   format: SensorFormat;

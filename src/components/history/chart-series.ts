@@ -9,7 +9,7 @@ import {
   LOG_INTERVAL_MS,
 } from "@/domain/history/reading-repository";
 
-export type ChartScales = {
+type ChartScales = {
   getX(timeMs: number): number;
   getY(storedValue: number): number;
 };

@@ -51,7 +51,7 @@ export function listReadoutDetails(
   if (low !== high) details.push(t("history.readout.range", { low, high }));
   const dose = doses.at(-1);
   if (dose) {
-    const pump = t(`history.readout.pump.${dose.pump}`);
+    const pump = t(`dosing.pump.${dose.pump}`);
     const time = formatMoment(dose.startedAt, nowMs);
     details.push(
       dose.result === "failed"

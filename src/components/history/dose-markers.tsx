@@ -1,22 +1,16 @@
 import { memo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
+import { PUMP_ICONS } from "@/components/dosing/pump-appearance";
 import {
   AppText,
   type ColorTokens,
   Icon,
-  type IconGlyph,
   radii,
   useThemedStyles,
 } from "@/design-system";
-import type { Pump } from "@/domain/dosing/dose-event";
 import { DOSE_MARKER_Y } from "./chart-layout";
 import { DOSE_MARKER_SIZE, type DoseMarker } from "./chart-series";
 
-const PUMP_ICONS: Record<Pump, IconGlyph> = {
-  phUp: "arrow-upward",
-  phDown: "arrow-downward",
-  nutrient: "water-drop",
-};
 const ICON_SIZE = 14;
 
 /** A marker shows its dose's pump, or a count when several doses share it. */

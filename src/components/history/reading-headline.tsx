@@ -54,7 +54,7 @@ export function ReadingHeadline({
           </AppText>
         )}
       </AppText>
-      <View style={styles.aside}>
+      <View style={[styles.aside, isLive && styles.liveAside]}>
         {isLive && <StabilityBadge isStable={view.isStable} />}
         {(!isLive || deviation) && (
           <AppText
@@ -85,8 +85,14 @@ const styles = StyleSheet.create({
   unit: { letterSpacing: 0 },
   aside: {
     flexGrow: 1,
-    flexBasis: 84,
-    alignItems: "flex-end",
-    gap: spacing.xs,
+    flexShrink: 1,
+    flexBasis: 120,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "flex-end",
+    columnGap: spacing.sm,
+    rowGap: spacing.xs,
   },
+  liveAside: { flexBasis: 150 },
 });

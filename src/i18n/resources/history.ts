@@ -42,7 +42,6 @@ export const history = {
     failedDose: "{{pump}} may have run, {{time}}",
     earlierDoses_one: "and {{count}} earlier dose",
     earlierDoses_other: "and {{count}} earlier doses",
-    pump: { phUp: "pH Up", phDown: "pH Down", nutrient: "Nutrient" },
   },
   statistics: {
     low: "Low",
@@ -51,7 +50,11 @@ export const history = {
     inTarget: "In target",
     percent: "{{percent}}%",
   },
-  targetSource: { own: "This module's range", default: "Your default range" },
+  targetSource: {
+    default: "Your default range",
+    crop: "From the crop preset",
+    custom: "Your own range",
+  },
   log: {
     label: "Reading log",
     toggle: "Save a reading every minute",

@@ -1,6 +1,8 @@
 import { type ReactElement, useLayoutEffect } from "react";
 import { useTranslation } from "react-i18next";
+import { formatBandWithUnit } from "@/components/settings/band-text";
 import { IconButton, ListRow, RowGroup, ScreenLayout } from "@/design-system";
+import { getBandSource } from "@/domain/settings/module-targets";
 import type { StackScreenProps } from "@/navigation/routes";
 import { ProbeHealthRow } from "@/screens/calibration/probe-health-row";
 import {
@@ -12,15 +14,24 @@ import { StackHeader } from "@/screens/modules/stack-header";
 import { HistorySection } from "./history-section";
 import { LiveReadingHeadline } from "./live-reading-headline";
 
+/** A longer nickname becomes the subtitle, so that truncation never hides the sensor. */
+const MAX_TITLE_NICKNAME_LENGTH = 12;
+
 export function ReadingDetailScreen({
   navigation,
   route,
 }: StackScreenProps<"ReadingDetail">): ReactElement {
   const { t } = useTranslation();
   const { hardwareId, sensor } = route.params;
-  const { nickname, targetBands } = useSavedModule();
+  const module = useSavedModule();
   const format = useSensorFormat(sensor);
-  const band = format.appendUnit(format.formatBand(useTargetBands()[sensor]));
+  const band = formatBandWithUnit(useTargetBands()[sensor], format);
+  const { nickname } = module;
+  const sensorName = t(`readings.sensor.${sensor}`);
+  const titles =
+    nickname.length > MAX_TITLE_NICKNAME_LENGTH
+      ? { title: sensorName, subtitle: nickname }
+      : { title: t("history.title", { nickname, sensor: sensorName }) };
 
   // From iOS 26 a swipe anywhere goes back, which would take over a drag on the chart.
   useLayoutEffect(() => {
@@ -31,10 +42,7 @@ export function ReadingDetailScreen({
     <ScreenLayout
       header={
         <StackHeader
-          title={t("history.title", {
-            nickname,
-            sensor: t(`readings.sensor.${sensor}`),
-          })}
+          {...titles}
           trailing={
             <IconButton
               icon="ios-share"
@@ -51,9 +59,7 @@ export function ReadingDetailScreen({
         <ListRow
           icon="eco"
           title={t("readings.target", { band })}
-          detail={t(
-            `history.targetSource.${targetBands[sensor] ? "own" : "default"}`,
-          )}
+          detail={t(`history.targetSource.${getBandSource(module, sensor)}`)}
           onPress={() => navigation.navigate("ModuleTargets", { hardwareId })}
         />
         {sensor !== "temp" && <ProbeHealthRow probe={sensor} />}

@@ -1,24 +1,21 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useAppServices } from "@/composition/services-context";
-import { ListRow, RowGroup, ToggleSwitch, useSnackbar } from "@/design-system";
+import { ListRow, RowGroup, ToggleSwitch } from "@/design-system";
 import { useSettings } from "@/screens/hooks/use-settings";
+import { useSaveFailureSnackbar } from "@/screens/settings/use-save-failure-snackbar";
 import { RetentionSheet } from "./retention-sheet";
 
 export function ReadingLogGroup(): ReactElement {
   const { t } = useTranslation();
   const { settings } = useAppServices();
-  const showSnackbar = useSnackbar();
+  const showFailure = useSaveFailureSnackbar();
   const logEnabled = useSettings((state) => state.logEnabled);
   const retentionDays = useSettings((state) => state.retentionDays);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   const saveLogEnabled = (isEnabled: boolean): Promise<void> =>
-    settings
-      .saveSetting("logEnabled", isEnabled)
-      .catch(() =>
-        showSnackbar({ tone: "error", message: t("common.saveFailed") }),
-      );
+    settings.saveSetting("logEnabled", isEnabled).catch(showFailure);
 
   return (
     <>

@@ -2,13 +2,14 @@ import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { RetentionPicker } from "@/components/history/retention-picker";
 import { useAppServices } from "@/composition/services-context";
-import { ConfirmationSheet, useSnackbar } from "@/design-system";
+import { ConfirmationSheet } from "@/design-system";
 import {
   countPurgedReadings,
   type Purge,
 } from "@/domain/history/reading-retention";
 import { useFormatters } from "@/i18n/locale-provider";
 import { useSettings } from "@/screens/hooks/use-settings";
+import { useSaveFailureSnackbar } from "@/screens/settings/use-save-failure-snackbar";
 import { PurgeSummary } from "./purge-summary";
 
 /** Both steps return a `ConfirmationSheet`, so they share one modal. Mount it only while it is open. */
@@ -19,15 +20,12 @@ export function RetentionSheet({
 }): ReactElement {
   const { t } = useTranslation();
   const { formatMoment } = useFormatters();
-  const showSnackbar = useSnackbar();
+  const showFailure = useSaveFailureSnackbar();
   const { retention } = useAppServices().readingHistory;
   const savedDayCount = useSettings((settings) => settings.retentionDays);
   const [dayCount, setDayCount] = useState(savedDayCount);
   const [plan, setPlan] = useState<{ dayCount: number; purges: Purge[] }>();
   const sheetProps = { visible: true, closeLabel: t("common.cancel"), onClose };
-
-  const showFailure = (): void =>
-    showSnackbar({ tone: "error", message: t("common.saveFailed") });
 
   const saveOrAsk = async (): Promise<void> => {
     const purges =
