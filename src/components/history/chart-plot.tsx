@@ -1,6 +1,7 @@
 import clamp from "lodash/clamp";
+import partition from "lodash/partition";
 import { memo, type ReactElement } from "react";
-import Svg, { Circle, G, Line, Path } from "react-native-svg";
+import Svg, { Circle, Line, Path } from "react-native-svg";
 import {
   sizes,
   type Tone,
@@ -22,6 +23,32 @@ const DOTTED_STROKE = {
   strokeLinecap: "round",
 } as const;
 
+function isMostlyOutside({ bucket }: ChartPoint): boolean {
+  return bucket.inTargetMs < bucket.sampledMs / 2;
+}
+
+/** A dot at each average, with a whisker from low to high. Two paths hold any number of them. */
+function VisitDots({
+  dots,
+  radius,
+  color,
+}: {
+  dots: ChartPoint[];
+  radius: number;
+  color: string;
+}): ReactElement {
+  const whiskers = dots.map(({ x, lowY, highY }) => `M${x},${lowY}V${highY}`);
+  // With round caps, a very short stroke is a disc.
+  const discs = dots.map(({ x, y }) => `M${x},${y}h0.1`);
+  const strokeProps = { stroke: color, strokeLinecap: "round" } as const;
+  return (
+    <>
+      <Path {...strokeProps} d={whiskers.join("")} strokeWidth={sizes.stroke} />
+      <Path {...strokeProps} d={discs.join("")} strokeWidth={2 * radius} />
+    </>
+  );
+}
+
 /** Memoized, so that dragging the readout does not redraw it. */
 export const ChartPlot = memo(function ChartPlot({
   layout,
@@ -40,8 +67,7 @@ export const ChartPlot = memo(function ChartPlot({
     MIN_DOT_RADIUS,
     MAX_DOT_RADIUS,
   );
-  const getDotColor = ({ bucket }: ChartPoint): string =>
-    bucket.inTargetMs < bucket.sampledMs / 2 ? colors.warning : foreground;
+  const [outsideDots, insideDots] = partition(dots, isMostlyOutside);
 
   return (
     <Svg width={layout.width} height={CHART_HEIGHT}>
@@ -75,26 +101,14 @@ export const ChartPlot = memo(function ChartPlot({
         strokeLinejoin="round"
         strokeLinecap="round"
       />
-      {dots.map((dot) => (
-        <G key={dot.bucket.firstAt}>
-          <Line
-            x1={dot.x}
-            x2={dot.x}
-            y1={dot.lowY}
-            y2={dot.highY}
-            stroke={getDotColor(dot)}
-            strokeWidth={sizes.stroke}
-            strokeLinecap="round"
-          />
-          <Circle cx={dot.x} cy={dot.y} r={dotRadius} fill={getDotColor(dot)} />
-        </G>
-      ))}
+      <VisitDots dots={insideDots} radius={dotRadius} color={foreground} />
+      <VisitDots dots={outsideDots} radius={dotRadius} color={colors.warning} />
       {lastPoint && (
         <Circle
           cx={lastPoint.x}
           cy={lastPoint.y}
           r={END_DOT_RADIUS}
-          fill={getDotColor(lastPoint)}
+          fill={isMostlyOutside(lastPoint) ? colors.warning : foreground}
         />
       )}
     </Svg>

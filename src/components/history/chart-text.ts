@@ -36,7 +36,7 @@ export function describeChart(
   return `${summary} ${t("history.chart.summaryDoses", { count: doses.length })}`;
 }
 
-/** The readout's lines under the value: the time, the range if there is one, and the doses. */
+/** The readout's lines under the value: the time with any range, then the doses. */
 export function listReadoutDetails(
   bucket: ReadingBucket,
   doses: ChartDose[],
@@ -45,20 +45,21 @@ export function listReadoutDetails(
   { formatMoment }: Formatters,
   nowMs: number,
 ): string[] {
-  const details = [formatMoment(bucket.firstAt, nowMs)];
   const low = format.formatValue(bucket.low);
   const high = format.formatValue(bucket.high);
-  if (low !== high) details.push(t("history.readout.range", { low, high }));
+  const moment = formatMoment(bucket.firstAt, nowMs);
+  const details = [
+    low === high ? moment : t("history.readout.range", { moment, low, high }),
+  ];
   const dose = doses.at(-1);
-  if (dose) {
-    const pump = t(`dosing.pump.${dose.pump}`);
-    const time = formatMoment(dose.startedAt, nowMs);
-    details.push(
-      dose.result === "failed"
-        ? t("history.readout.failedDose", { pump, time })
-        : t("history.readout.dose", { pump, time, seconds: dose.actualSec }),
-    );
-  }
+  if (!dose) return details;
+  const pump = t(`dosing.pump.${dose.pump}`);
+  const time = formatMoment(dose.startedAt, nowMs);
+  details.push(
+    dose.result === "failed"
+      ? t("history.readout.failedDose", { pump, time })
+      : t("history.readout.dose", { pump, time, seconds: dose.actualSec }),
+  );
   if (doses.length > 1) {
     details.push(
       t("history.readout.earlierDoses", { count: doses.length - 1 }),

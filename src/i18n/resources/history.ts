@@ -37,7 +37,7 @@ export const history = {
     summaryDoses_other: "{{count}} doses.",
   },
   readout: {
-    range: "{{low}} to {{high}}",
+    range: "{{moment}} · {{low}}–{{high}}",
     dose: "{{pump}} {{seconds}} s, {{time}}",
     failedDose: "{{pump}} may have run, {{time}}",
     earlierDoses_one: "and {{count}} earlier dose",

@@ -83,6 +83,7 @@ export function HistorySection({ sensor }: { sensor: Sensor }): ReactElement {
     }
     return (
       <HistoryChart
+        key={data.period}
         data={data}
         sensor={sensor}
         band={band}

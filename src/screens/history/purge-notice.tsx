@@ -41,13 +41,14 @@ export function PurgeNotice(): ReactElement | null {
         closeLabel={t("common.close")}
         onClose={() => setIsReviewing(false)}
         primaryAction={{
-          label: t("history.purge.keep"),
-          onPress: () => retention.dismissHeldPurges(),
-        }}
-        secondaryAction={{
           label: t("history.purge.confirm"),
           variant: "dangerSubtle",
           onPress: () => retention.confirmHeldPurges(),
+        }}
+        secondaryAction={{
+          label: t("history.purge.keep"),
+          variant: "primary",
+          onPress: () => retention.dismissHeldPurges(),
         }}
       >
         <PurgeSummary

@@ -109,6 +109,23 @@ it("shows the reading that is nearest to a tap", async () => {
   expect(screen.getByText(/^yesterday (16|4):00/)).toBeVisible();
 });
 
+it("names the dose under a tap", async () => {
+  const { dependencies, module } = await renderDetail();
+  await dependencies.database.runAsync(
+    `INSERT INTO doses (id, module_id, command_id, kind, pump, requested_sec, actual_sec, started_at, result)
+     VALUES ('1', ?, 'a1', 'reservoir', 'phDown', 5, 4, ?, 'stopped')`,
+    [module.hardwareId, TEST_START_TIME - MS_PER_HOUR],
+  );
+  await pressControl("radio", "7 days");
+  layOutChart();
+
+  await applyChange(() =>
+    fireGestureHandler(getByGestureTestId("chart-tap"), [{ x: 335 }]),
+  );
+
+  expect(screen.getByText(/pH Down 4 s, today 11:00/)).toBeVisible();
+});
+
 it("updates the live value without rendering the chart again", async () => {
   const { module } = await renderDetail();
   layOutChart();
