@@ -10,6 +10,7 @@ import {
 import { seedSettings } from "@test/support/seed-installation";
 import { storeReadings } from "@test/support/stored-readings";
 import { fireEvent, screen } from "@testing-library/react-native";
+import { State } from "react-native-gesture-handler";
 import {
   fireGestureHandler,
   getByGestureTestId,
@@ -48,6 +49,17 @@ const getChart = () => screen.getByRole("img", { name: /chart for/ });
 
 function layOutChart() {
   fireEvent(getChart(), "layout", { nativeEvent: { layout: { width: 354 } } });
+}
+
+async function tapChart(x: number) {
+  layOutChart();
+  await applyChange(() =>
+    fireGestureHandler(getByGestureTestId("chart-tap"), [
+      { state: State.BEGAN, x },
+      { state: State.ACTIVE, x },
+      { state: State.END, x },
+    ]),
+  );
 }
 
 it("shows the statistics of the selected period", async () => {
@@ -100,11 +112,8 @@ it("charts the last hour from memory while the log is off", async () => {
 
 it("shows the reading that is nearest to a tap", async () => {
   await renderDetail();
-  layOutChart();
 
-  await applyChange(() =>
-    fireGestureHandler(getByGestureTestId("chart-tap"), [{ x: 100 }]),
-  );
+  await tapChart(100);
 
   expect(screen.getByText(/^yesterday (16|4):00/)).toBeVisible();
 });
@@ -117,11 +126,8 @@ it("names the dose under a tap", async () => {
     [module.hardwareId, TEST_START_TIME - MS_PER_HOUR],
   );
   await pressControl("radio", "7 days");
-  layOutChart();
 
-  await applyChange(() =>
-    fireGestureHandler(getByGestureTestId("chart-tap"), [{ x: 335 }]),
-  );
+  await tapChart(335);
 
   expect(screen.getByText(/pH Down 4 s, today 11:00/)).toBeVisible();
 });
