@@ -1,6 +1,6 @@
 export const NEUTRAL_PH = 7;
 /** Used when the module reports no temperature. */
-export const DEFAULT_TEMP_C = 25;
+const DEFAULT_TEMP_C = 25;
 
 const NERNST_MV_PER_KELVIN = 0.198416;
 const ZERO_CELSIUS_IN_KELVIN = 273.15;
