@@ -1,13 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ActivityIndicator, StyleSheet, View } from "react-native";
-import {
-  AppText,
-  Pill,
-  Surface,
-  spacing,
-  useColorTokens,
-} from "@/design-system";
+import { StyleSheet, View } from "react-native";
+import { AppText, Pill, Surface, spacing } from "@/design-system";
 import { useFormatters } from "@/i18n/locale-provider";
 
 /** A longer version uses the smaller type, so that it fits one line. */
@@ -33,10 +27,9 @@ export function InstalledVersionCard({
 }: InstalledVersionCardProps): ReactElement {
   const { t } = useTranslation();
   const { formatAge } = useFormatters();
-  const colors = useColorTokens();
   const describeCheck = (): string => {
-    if (isChecking) return t("firmware.installed.checking");
     if (checkedAt === undefined) return t("firmware.installed.neverChecked");
+    if (isChecking) return t("firmware.checking");
     const age = formatAge(checkedAt, Date.now());
     return t("firmware.installed.checkedAt", { age });
   };
@@ -52,9 +45,6 @@ export function InstalledVersionCard({
             label={t(`firmware.installed.${status}`)}
             {...STATUS_PILLS[status]}
           />
-        )}
-        {!status && isChecking && (
-          <ActivityIndicator aria-hidden color={colors.textSubdued} />
         )}
       </View>
       <AppText

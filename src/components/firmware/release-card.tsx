@@ -40,7 +40,7 @@ export function ReleaseCard({
           {t("firmware.release.details", {
             date: formatDay(release.publishedAt, Date.now()),
             size: formatNumber(
-              Math.ceil(release.sizeBytes / BYTES_PER_KILOBYTE),
+              Math.max(1, release.sizeBytes / BYTES_PER_KILOBYTE),
             ),
           })}
         </AppText>

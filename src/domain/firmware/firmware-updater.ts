@@ -83,7 +83,10 @@ export class FirmwareUpdater {
     const { availability, releases, getInstalledVersion } = this.options;
     const release = releases.cached?.release;
     const fromVersion = getInstalledVersion();
-    if (!release || !isUpgrade(fromVersion, release.version)) return;
+    if (!release || !isUpgrade(fromVersion, release.version)) {
+      this.store.setState({ update: { status: "idle" } });
+      return;
+    }
 
     const versions = { fromVersion, toVersion: release.version };
     const blocker = isBatteryLow ? "batteryLow" : availability.blockReason;

@@ -8,10 +8,10 @@ export const firmware = {
     label: "Installed",
     upToDate: "Up to date",
     updateAvailable: "Update available",
-    checking: "Checking for updates…",
     checkedAt: "Checked for updates {{age}}",
     neverChecked: "Not checked for updates yet",
   },
+  checking: "Checking for updates…",
   checkAgain: "Check again",
   checkFailed: {
     title: "Can't check for updates",
@@ -37,6 +37,7 @@ export const firmware = {
   update: "Update",
   restartWarning: "The module restarts, and its relays may switch.",
   downloadHint: "Download it here, then install it next to the module.",
+  reconnectHint: "Go to the module to install it.",
   blockedHint: "{{reason}}. The update has to wait.",
   requirements:
     "Your phone needs {{percent}}% battery or a charger. Dosing pauses during the update. The module's settings, name, labels and history are kept.",

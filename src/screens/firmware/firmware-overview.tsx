@@ -3,14 +3,21 @@ import { useTranslation } from "react-i18next";
 import { InstalledVersionCard } from "@/components/firmware/installed-version-card";
 import { ReleaseCard } from "@/components/firmware/release-card";
 import { useAppServices } from "@/composition/services-context";
-import { Button, Footnote, Notice, ScreenLayout } from "@/design-system";
+import {
+  Button,
+  EmptyState,
+  Footnote,
+  LoadingState,
+  Notice,
+  ScreenLayout,
+} from "@/design-system";
 import { MS_PER_MINUTE } from "@/domain/common/time";
 import { MIN_BATTERY_PERCENT } from "@/domain/firmware/battery-rule";
 import { isUpToDate } from "@/domain/firmware/firmware-release";
 import { useClockTick } from "@/screens/hooks/use-clock-tick";
 import { useFocusedStore } from "@/screens/hooks/use-focused-store";
 import { useSavedModule } from "@/screens/hooks/use-saved-module";
-import { ReconnectPrompt } from "@/screens/modules/reconnect-prompt";
+import { BluetoothNotice } from "@/screens/modules/bluetooth-notice";
 import { StackHeader } from "@/screens/modules/stack-header";
 import { DownloadStatus } from "./download-status";
 import { UpdateActions } from "./update-actions";
@@ -35,7 +42,17 @@ export function FirmwareOverview(): ReactElement {
     if (availableRelease) return "updateAvailable";
     return isCurrent && checkStatus === "succeeded" ? "upToDate" : null;
   };
-  const checkButton = checkStatus !== "failed" && (
+  const hasCheckFailed = checkStatus === "failed";
+  const checkFailure = {
+    title: t("firmware.checkFailed.title"),
+    body: isInstallableOffline
+      ? t("firmware.checkFailed.bodyDownloaded")
+      : t("firmware.checkFailed.body"),
+  };
+  const retryAction = { label: t("common.retry"), onPress: checkForRelease };
+  const checkButton = hasCheckFailed ? (
+    <Button icon="refresh" {...retryAction} />
+  ) : (
     <Button
       variant="secondary"
       icon="refresh"
@@ -56,23 +73,26 @@ export function FirmwareOverview(): ReactElement {
         isChecking={checkStatus === "checking"}
         checkedAt={cached?.checkedAt}
       />
-      {checkStatus === "failed" && (
+      {checkStatus === "checking" && !cached && (
+        <LoadingState label={t("firmware.checking")} />
+      )}
+      {hasCheckFailed && !cached && (
+        <EmptyState icon="cloud-off" {...checkFailure} />
+      )}
+      {hasCheckFailed && cached && (
         <Notice
           icon="cloud-off"
-          title={t("firmware.checkFailed.title")}
-          body={t(
-            `firmware.checkFailed.${isInstallableOffline ? "bodyDownloaded" : "body"}`,
-          )}
-          action={{
-            label: t("common.retry"),
-            variant: "surface",
-            onPress: checkForRelease,
-          }}
+          {...checkFailure}
+          action={
+            availableRelease
+              ? { ...retryAction, variant: "surface" }
+              : undefined
+          }
         />
       )}
       {availableRelease && (
         <>
-          {cached?.isDownloaded && <ReconnectPrompt />}
+          {cached?.isDownloaded && <BluetoothNotice />}
           <ReleaseCard release={availableRelease} isInstalled={false}>
             <DownloadStatus />
           </ReleaseCard>

@@ -4,14 +4,16 @@ import {
   useAppServices,
   useModuleServices,
 } from "@/composition/services-context";
-import { AppText, Button } from "@/design-system";
+import { AppText, Button, type ColorName } from "@/design-system";
+import { useConnectionState } from "@/screens/hooks/use-connection-state";
 import { useFocusedStore } from "@/screens/hooks/use-focused-store";
 
-/** Update, or Download while the module is out of reach and the phone has no file. */
+/** The next step towards an update: Download, Reconnect or Update. */
 export function UpdateActions(): ReactElement {
   const { t } = useTranslation();
   const { firmwareReleases } = useAppServices();
-  const { availability, firmwareUpdater } = useModuleServices();
+  const { availability, firmwareUpdater, link } = useModuleServices();
+  const connectionState = useConnectionState();
   const { blockReason } = useFocusedStore(availability.store, (state) => state);
   const isBusy = useFocusedStore(
     firmwareUpdater.store,
@@ -38,14 +40,28 @@ export function UpdateActions(): ReactElement {
       </>
     );
   }
-  const hint = blockReason
-    ? t("firmware.blockedHint", {
-        reason: t(`connection.blocked.${blockReason}`),
-      })
-    : t("firmware.restartWarning");
+  if (blockReason === "notConnected") {
+    return (
+      <>
+        <ActionHint text={t("firmware.reconnectHint")} />
+        <Button
+          icon="bluetooth-searching"
+          label={t("connection.reconnect")}
+          isLoading={connectionState !== "disconnected"}
+          onPress={() => void link.connectModule()}
+        />
+      </>
+    );
+  }
+  const hint =
+    blockReason && !isBusy
+      ? t("firmware.blockedHint", {
+          reason: t(`connection.blocked.${blockReason}`),
+        })
+      : t("firmware.restartWarning");
   return (
     <>
-      <ActionHint text={hint} />
+      <ActionHint text={hint} color="warning" />
       <Button
         label={t("firmware.update")}
         disabled={blockReason !== null}
@@ -56,9 +72,15 @@ export function UpdateActions(): ReactElement {
   );
 }
 
-function ActionHint({ text }: { text: string }): ReactElement {
+function ActionHint({
+  text,
+  color = "textSubdued",
+}: {
+  text: string;
+  color?: ColorName;
+}): ReactElement {
   return (
-    <AppText variant="captionStrong" color="textSubdued" align="center">
+    <AppText variant="captionStrong" color={color} align="center">
       {text}
     </AppText>
   );
