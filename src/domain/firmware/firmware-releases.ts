@@ -19,7 +19,7 @@ import type { UpdateProgress } from "./update-progress";
 
 const CHECK_TIMEOUT_MS = 10_000;
 
-export type CheckStatus = "idle" | "checking" | "succeeded" | "failed";
+type CheckStatus = "idle" | "checking" | "succeeded" | "failed";
 
 type ReleasesState = {
   cached: CachedRelease | null;

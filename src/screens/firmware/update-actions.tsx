@@ -5,7 +5,6 @@ import {
   useModuleServices,
 } from "@/composition/services-context";
 import { AppText, Button, type ColorName } from "@/design-system";
-import { useConnectionState } from "@/screens/hooks/use-connection-state";
 import { useFocusedStore } from "@/screens/hooks/use-focused-store";
 
 /** The next step towards an update: Download, Reconnect or Update. */
@@ -13,7 +12,7 @@ export function UpdateActions(): ReactElement {
   const { t } = useTranslation();
   const { firmwareReleases } = useAppServices();
   const { availability, firmwareUpdater, link } = useModuleServices();
-  const connectionState = useConnectionState();
+  const { state, failure } = useFocusedStore(link.store, (status) => status);
   const { blockReason } = useFocusedStore(availability.store, (state) => state);
   const isBusy = useFocusedStore(
     firmwareUpdater.store,
@@ -41,13 +40,17 @@ export function UpdateActions(): ReactElement {
     );
   }
   if (blockReason === "notConnected") {
+    const reconnectHint =
+      failure && failure !== "unreachable"
+        ? t(`connection.failure.${failure}.body`)
+        : t("firmware.reconnectHint");
     return (
       <>
-        <ActionHint text={t("firmware.reconnectHint")} />
+        <ActionHint text={reconnectHint} />
         <Button
           icon="bluetooth-searching"
           label={t("connection.reconnect")}
-          isLoading={connectionState !== "disconnected"}
+          isLoading={state !== "disconnected"}
           onPress={() => void link.connectModule()}
         />
       </>

@@ -7,8 +7,8 @@ import { computeImageHash } from "../module/image-hash";
 import { createSeededRandom } from "../seeded-random";
 
 /** `silent` never answers. */
-export type CheckMode = "normal" | "failing" | "silent";
-export type FileMode = CheckMode | "corrupted" | "truncated" | "oversized";
+type CheckMode = "normal" | "failing" | "silent";
+type FileMode = CheckMode | "corrupted" | "truncated" | "oversized";
 
 const DOWNLOAD_STEP_COUNT = 10;
 
