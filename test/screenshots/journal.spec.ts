@@ -133,3 +133,14 @@ test("export", async ({ app, page }) => {
   await expect(page.getByText("Couldn't export")).toBeVisible();
   await app.capture("export-failed");
 });
+
+test("running dose", async ({ app, page }) => {
+  await app.open("?scenario=demo");
+  await page.getByText("Tent A", { exact: true }).click();
+  await page.getByRole("tab", { name: "Dosing" }).click();
+  await pressButton(page, /^Dose Nutrient/);
+  await pressButton(page, /anyway$/);
+  await page.getByRole("tab", { name: "Journal" }).click();
+  await expect(page.getByText("Running", { exact: true })).toBeVisible();
+  await app.capture("journal-running");
+});

@@ -154,8 +154,9 @@ describe("entries", () => {
     await pressButton("Add entry");
     await pressControl("radio", "Reservoir change");
     await pressButton("Save");
+    expect(screen.getByText("New bottle or volume")).toBeVisible();
 
-    await pressButton("Keep what is learned");
+    await pressButton("Done");
 
     expect(screen.getByText("Reservoir changed")).toBeVisible();
   });
