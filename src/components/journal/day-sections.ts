@@ -5,7 +5,7 @@ import type { TFunction } from "i18next";
 import type { TimelineItem } from "@/domain/journal/timeline";
 import type { Formatters } from "@/i18n/formatters";
 
-export type DaySection = {
+type DaySection = {
   key: string;
   dayStartMs: number;
   data: TimelineItem[];

@@ -14,7 +14,7 @@ import { formatEntryVolume } from "./record-row-views";
 /** The form's values as typed. */
 export type EntryDraft = Omit<EntryFields, "volumeMl"> & { volumeText: string };
 export type DraftErrors = { note?: string; volumeText?: string };
-export type ParsedDraft = { fields: EntryFields } | { errors: DraftErrors };
+type ParsedDraft = { fields: EntryFields } | { errors: DraftErrors };
 
 export function createEntryDraft(
   entry: EntryFields | null,

@@ -29,7 +29,7 @@ export interface ReadingExportRepository {
 
 export type CsvColumn<Row> = { header: string; getCell: (row: Row) => CsvCell };
 
-export type ExportRequest<Row> = {
+type ExportRequest<Row> = {
   moduleId: string;
   fileName: string;
   columns: CsvColumn<Row>[];

@@ -33,7 +33,7 @@ export interface JournalEntryRepository {
   deleteEntry(entry: JournalEntry): Promise<void>;
 }
 
-export type VolumeUnit = "L" | "mL";
+type VolumeUnit = "L" | "mL";
 
 /** Null for a kind that has no volume. */
 export const VOLUME_UNITS: Record<EntryKind, VolumeUnit | null> = {

@@ -12,7 +12,7 @@ import type {
 
 const PAGE_SIZE = 50;
 
-export type TimelinePage = {
+type TimelinePage = {
   items: TimelineItem[];
   /** Null on the last page. */
   nextCursor: TimelineCursor | null;

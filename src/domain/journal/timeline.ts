@@ -1,3 +1,4 @@
+import type { CalibrationStatus } from "@/domain/calibration/calibration-record";
 import { type DoseEvent, getCountedSec } from "@/domain/dosing/dose-event";
 import type { EntryFields } from "./journal-entry";
 
@@ -9,7 +10,7 @@ export type DoseItem = TimelineCursor & { source: "doses" } & DoseEvent;
 export type CalibrationItem = TimelineCursor & {
   source: "calibrations";
   probe: "ph" | "ec";
-  status: "ok" | "failed" | "cancelled" | "unconfirmed";
+  status: CalibrationStatus;
   slopePercent: number | null;
 };
 

@@ -66,6 +66,18 @@ describe("timeline", () => {
     expect(screen.queryByText("Note 1")).toBeNull();
   });
 
+  it("opens a calibration's detail from its row", async () => {
+    await renderJournal((seeder) =>
+      seeder.insertCalibration({ status: "cancelled" }),
+    );
+
+    await pressButton(/pH calibration/);
+
+    expect(
+      screen.getByText("The module kept its old calibration."),
+    ).toBeVisible();
+  });
+
   it("shows a dose as running until the module confirms its end", async () => {
     await renderJournal();
     await openTab("Dosing");
