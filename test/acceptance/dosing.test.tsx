@@ -22,6 +22,9 @@ it("AC-5 counts down a 5 s pH Up dose and logs one entry as done", async () => {
   await advanceTimers(2250);
   expect(screen.getByText("3 s left of 5")).toBeOnTheScreen();
   await advanceTimers(4000);
+  await pressButton("Dose log");
+  expect(screen.getByText("pH Up · 5 s")).toBeOnTheScreen();
+  expect(screen.getByText("Done")).toBeOnTheScreen();
   expect(
     await dependencies.database.getAllAsync(
       "SELECT pump, result, requested_sec AS requestedSec FROM doses",

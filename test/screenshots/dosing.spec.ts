@@ -100,7 +100,7 @@ test("settings and pump flow", async ({ app, page }) => {
   ] as const) {
     await pressButton(page, row);
     await app.capture(`dosing-${name}`);
-    await pressButton(page, "Close");
+    await pressButton(page, /^(Cancel|Close)$/);
   }
   await pressButton(page, /^Pump flow/);
   await app.capture("pump-flow-list");

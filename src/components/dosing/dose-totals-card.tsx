@@ -8,7 +8,7 @@ import { useFormatters } from "@/i18n/locale-provider";
 import { formatVolume } from "./dose-text";
 import { PUMP_TONES } from "./pump-appearance";
 
-export type PumpTotals = { pump: Pump; day: DoseTotal; week: DoseTotal };
+type PumpTotals = { pump: Pump; day: DoseTotal; week: DoseTotal };
 
 const PERIODS = ["day", "week"] as const;
 

@@ -17,7 +17,7 @@ import type { TargetBands } from "@/domain/readings/target-band";
 import type { Formatters } from "@/i18n/formatters";
 import { formatCountdown } from "./dose-text";
 
-export type SafeguardView = {
+type SafeguardView = {
   icon: IconGlyph;
   title: string;
   detail: string;

@@ -61,8 +61,7 @@ export const dosing = {
     settling: "The reading is settling",
     settlingBody: "A suggestion follows once it is stable.",
     addWater: "Add water",
-    addWaterBody:
-      "EC is high. Top up a little at a time.",
+    addWaterBody: "EC is high. Top up a little at a time.",
     use: "Use",
     applied: "{{pump}} is set to {{seconds}} s. Tap Dose when you're ready.",
   },
@@ -152,9 +151,9 @@ export const dosing = {
   },
   reset: {
     title: "New bottle or volume",
-    body: "A different strength or amount of water changes what a dose does. Reset a pump, and its suggestions start again from a 1 s test dose. The Dose log is kept.",
-    learned_one: "From 1 dose",
-    learned_other: "From {{count}} doses",
+    body: "Either changes what a dose does. Reset a pump and it learns afresh. The Dose log is kept.",
+    learned_one: "1 dose learned",
+    learned_other: "{{count}} doses learned",
     nothingLearned: "Nothing learned yet",
     reset: "Reset",
     resetPump: "Reset {{pump}}",

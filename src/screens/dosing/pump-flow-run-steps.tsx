@@ -25,6 +25,7 @@ export function PrimingStep({
 }): ReactElement {
   const { t } = useTranslation();
   const { runButton, isRunning } = useFlowRun(pump, PRIMING_RUN_SEC);
+  // It sits above Run, so that a double tap cannot reach the next step's Run button.
   const nextButton = (
     <Button
       variant="secondary"
@@ -41,8 +42,8 @@ export function PrimingStep({
       body={t("dosing.flow.prime.body")}
       footer={
         <>
-          {runButton}
           {nextButton}
+          {runButton}
         </>
       }
     >

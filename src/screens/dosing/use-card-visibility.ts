@@ -62,7 +62,10 @@ export function useCardVisibility(activePump: Pump | null): CardVisibility {
       onLayout: ({ nativeEvent }) => {
         // The Stop bar's own height is ignored, or the bar would hide the button it stands in for.
         const minHeight = isStopInView ? 0 : viewport.current.height;
-        viewport.current.height = Math.max(nativeEvent.layout.height, minHeight);
+        viewport.current.height = Math.max(
+          nativeEvent.layout.height,
+          minHeight,
+        );
         updateVisibility();
       },
     },

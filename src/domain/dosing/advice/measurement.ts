@@ -18,7 +18,7 @@ import {
 const MEASUREMENT_WINDOW_MS = MS_PER_HOUR;
 
 /** Times are epoch milliseconds. */
-export type PendingMeasurement = Omit<MeasuredResponse, "valueAfter"> & {
+type PendingMeasurement = Omit<MeasuredResponse, "valueAfter"> & {
   /** The last run of the series, whose entry stores the result. */
   doseId: string;
   startedAt: number;

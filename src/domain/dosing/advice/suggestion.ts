@@ -29,7 +29,7 @@ const NON_URGENT_PH_RANGE = { min: 5, max: 7 };
 const TARGET_BAND_FRACTION = 0.25;
 const MAX_RUN_GROWTH_FACTOR = 2;
 
-export type Suggestion =
+type Suggestion =
   | {
       kind: "dose";
       pump: Pump;

@@ -56,6 +56,17 @@ it.each(["Dosing", "Relays"])(
   },
 );
 
+it("offers Stop in a sheet that covers the card", async () => {
+  const { dependencies, module } = await renderDosing(5.2);
+  await pressButton("Dose pH Down");
+  module.pumps.startForeignDose("nutrient", 30);
+  await applyChange(() => dependencies.appState.setForeground(false));
+  await applyChange(() => dependencies.appState.setForeground(true));
+  await advanceTimers(500);
+
+  expect(screen.getByText("Nutrient · 30 s left")).toBeOnTheScreen();
+});
+
 it("offers Stop and disables Dose after a dose times out", async () => {
   const { module } = await renderDosing();
   module.setAckMode("silent");
