@@ -3,10 +3,12 @@ import type { ReactNode } from "react";
 import { useStore } from "zustand";
 import { App } from "@/app";
 import { PreviewLayout } from "./frame/preview-layout";
+import { applyLargeText } from "./large-text";
 import { readLaunchOptions } from "./launch-options";
 import { Simulator } from "./simulator";
 
 const launchOptions = readLaunchOptions();
+if (launchOptions.text === "large") applyLargeText();
 const simulator = new Simulator(launchOptions);
 
 // Browser tests and screenshot scripts drive the simulator through this global.

@@ -18,6 +18,8 @@ export type LaunchOptions = {
   modules: "on" | "off";
   /** `platform=ios` leaves the app no way to turn Bluetooth on. */
   platform: "android" | "ios";
+  /** `text=large` imitates the system's 200% text size. */
+  text: "normal" | "large";
 };
 
 export function readLaunchOptions(): LaunchOptions {
@@ -43,5 +45,6 @@ export function readLaunchOptions(): LaunchOptions {
     storage: readChoice("storage", ["normal", "full", "broken"]),
     modules: readChoice("modules", ["on", "off"]),
     platform: readChoice("platform", ["android", "ios"]),
+    text: readChoice("text", ["normal", "large"]),
   };
 }

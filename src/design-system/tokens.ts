@@ -193,3 +193,10 @@ export const typography = {
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof typography;
+
+/** These variants would not fit their space at 200% text size. */
+export const maxFontScales: Partial<Record<TextVariant, number>> = {
+  metric: 1.3,
+  metricLarge: 1.15,
+  tabLabel: 1.25,
+};

@@ -1,7 +1,12 @@
 import type { ReactNode } from "react";
 import { StyleSheet, Text, type TextProps } from "react-native";
 import { useColorTokens } from "../theme/color-scheme";
-import { type ColorName, type TextVariant, typography } from "../tokens";
+import {
+  type ColorName,
+  maxFontScales,
+  type TextVariant,
+  typography,
+} from "../tokens";
 
 type AppTextProps = TextProps & {
   variant?: TextVariant;
@@ -9,12 +14,6 @@ type AppTextProps = TextProps & {
   align?: "left" | "center" | "right";
   /** Upper-cases the text, except for "pH". */
   isUppercase?: boolean;
-};
-
-/** These numerals are already large, and would not fit the screen at 200%. */
-const maxFontScales: Partial<Record<TextVariant, number>> = {
-  metric: 1.3,
-  metricLarge: 1.15,
 };
 
 const caseSensitiveSymbol = "pH";

@@ -4,8 +4,15 @@ import { PreviewPage } from "../../e2e/support/preview-page";
 export { expect };
 
 const DEFAULT_VIEWPORT = { width: 390, height: 844 };
-const VIEWPORTS = [DEFAULT_VIEWPORT, { width: 320, height: 568 }];
-const COLOR_SCHEMES = ["light", "dark"] as const;
+const SMALL_VIEWPORT = { width: 320, height: 568 };
+/** `LARGE_TEXT=1` captures 200% text instead, in one size and theme. */
+const HAS_LARGE_TEXT = process.env.LARGE_TEXT === "1";
+const VIEWPORTS = HAS_LARGE_TEXT
+  ? [DEFAULT_VIEWPORT]
+  : [DEFAULT_VIEWPORT, SMALL_VIEWPORT];
+const COLOR_SCHEMES = HAS_LARGE_TEXT
+  ? (["light"] as const)
+  : (["light", "dark"] as const);
 /** Longer than any of the app's transitions. */
 const TRANSITION_MS = 350;
 const LAYOUT_PASS_COUNT = 3;
@@ -16,6 +23,10 @@ const PHONE_STYLE = `
   :focus-visible { outline: none !important; }`;
 
 class ScreenshotPage extends PreviewPage {
+  override open(query = ""): Promise<void> {
+    return super.open(HAS_LARGE_TEXT ? `${query}&text=large` : query);
+  }
+
   /**
    * Writes `screenshots/<size>/<name>-<theme>.png` for both sizes and themes.
    * The app's clock advances by under a second, however long this takes.
@@ -25,12 +36,15 @@ class ScreenshotPage extends PreviewPage {
     await this.pauseClock();
     await page.clock.runFor(TRANSITION_MS);
     for (const viewport of VIEWPORTS) {
+      const directory = HAS_LARGE_TEXT
+        ? "large-text"
+        : `${viewport.width}x${viewport.height}`;
       await page.setViewportSize(viewport);
       for (const colorScheme of COLOR_SCHEMES) {
         await page.emulateMedia({ colorScheme });
         await this.waitForLayout();
         await page.screenshot({
-          path: `screenshots/${viewport.width}x${viewport.height}/${name}-${colorScheme}.png`,
+          path: `screenshots/${directory}/${name}-${colorScheme}.png`,
           animations: "disabled",
           style: PHONE_STYLE,
         });
