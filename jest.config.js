@@ -11,5 +11,11 @@ module.exports = {
     createNodeProject(["**/*.test.ts"]),
     createNativeProject("ios", ["**/*.test.tsx"]),
     createNativeProject("android", ["**/*.test.tsx"]),
-  ],
+  ].map((project) => ({
+    ...project,
+    setupFilesAfterEnv: [
+      ...(project.setupFilesAfterEnv ?? []),
+      "<rootDir>/test/support/fail-on-console.js",
+    ],
+  })),
 };

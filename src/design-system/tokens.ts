@@ -198,5 +198,8 @@ export type TextVariant = keyof typeof typography;
 export const maxFontScales: Partial<Record<TextVariant, number>> = {
   metric: 1.3,
   metricLarge: 1.15,
+  heading: 1.5,
+  screenTitle: 1.4,
+  screenTitleSmall: 1.4,
   tabLabel: 1.25,
 };

@@ -154,6 +154,7 @@ test("relays", async ({ app }) => {
     storage.database.isDiskFull = false;
   });
   await pressButton(app, "Save");
+  await expect(app.page.getByRole("dialog")).toBeHidden();
   await pressButton(app, "Dismiss");
   await app.controlSimulator((simulator) => simulator.setPowerState("off"));
   await app.advanceTime(40_000);

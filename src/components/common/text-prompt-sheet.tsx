@@ -1,7 +1,8 @@
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { TextInputProps } from "react-native";
-import { BottomSheet, Button, TextField } from "@/design-system";
+import { Button, TextField } from "@/design-system";
+import { FormSheet } from "./form-sheet";
 
 export type PromptResult<Value> = { value: Value } | { error: string };
 
@@ -31,7 +32,6 @@ export function TextPromptSheet<Value>({
   const [text, setText] = useState(initialText);
   const [error, setError] = useState<string | null>(null);
   const [isSaving, setIsSaving] = useState(false);
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
 
   const saveText = async (): Promise<void> => {
     const result = parseText(text);
@@ -43,38 +43,11 @@ export function TextPromptSheet<Value>({
     });
   };
 
-  if (isConfirmingDiscard) {
-    const keepEditing = (): void => setIsConfirmingDiscard(false);
-    return (
-      <BottomSheet
-        visible
-        title={t("common.discard.title")}
-        closeLabel={t("common.close")}
-        onClose={keepEditing}
-        footer={
-          <>
-            <Button
-              label={t("common.discard.keepEditing")}
-              onPress={keepEditing}
-            />
-            <Button
-              label={t("common.discard.confirm")}
-              variant="dangerSubtle"
-              onPress={onClose}
-            />
-          </>
-        }
-      />
-    );
-  }
   return (
-    <BottomSheet
-      visible
+    <FormSheet
       title={title}
-      closeLabel={t("common.close")}
-      onClose={
-        text === initialText ? onClose : () => setIsConfirmingDiscard(true)
-      }
+      hasUnsavedChanges={text !== initialText}
+      onClose={onClose}
       footer={
         <Button
           label={t("common.save")}
@@ -95,6 +68,6 @@ export function TextPromptSheet<Value>({
           setError(null);
         }}
       />
-    </BottomSheet>
+    </FormSheet>
   );
 }

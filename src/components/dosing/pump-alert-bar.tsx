@@ -8,7 +8,7 @@ import {
   Surface,
   spacing,
 } from "@/design-system";
-import type { PumpAlert } from "@/domain/dosing/dosing-service";
+import type { PumpAlert } from "@/domain/dosing/pump-tracker";
 
 type PumpAlertBarProps = {
   nickname: string;

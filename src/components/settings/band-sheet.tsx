@@ -2,6 +2,7 @@ import isEqual from "lodash/isEqual";
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
+import { FormSheet } from "@/components/common/form-sheet";
 import type { SensorFormat } from "@/components/readings/sensor-format";
 import { AppText, Button, Notice, spacing } from "@/design-system";
 import type { Sensor } from "@/domain/readings/sensor";
@@ -11,7 +12,6 @@ import {
   parseBandInput,
 } from "@/domain/settings/band-input";
 import { BandLimitField } from "./band-limit-field";
-import { FormSheet } from "./form-sheet";
 
 type BandSheetProps = {
   title: string;

@@ -12,6 +12,6 @@ export const startup = {
   tryAgain: "Try again",
   writeFailed: {
     title: "Can't save to your phone",
-    body: "Its storage may be full. New doses are refused until they can be logged. Stop still works.",
+    body: "Free up some space to dose again. Stop still works.",
   },
 } as const;

@@ -5,8 +5,8 @@ import { ProbeCard } from "@/components/calibration/probe-card";
 import { Footnote, ScreenLayout } from "@/design-system";
 import { PROBES } from "@/domain/calibration/calibration-record";
 import type { StackScreenProps } from "@/navigation/routes";
+import { StackHeader } from "@/screens/common/stack-header";
 import { useSavedModule } from "@/screens/hooks/use-saved-module";
-import { StackHeader } from "@/screens/modules/stack-header";
 import { ProbeReturnNotices } from "./probe-return-notices";
 import {
   StartBlockedNotice,

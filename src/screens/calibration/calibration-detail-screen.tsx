@@ -13,9 +13,9 @@ import {
 } from "@/design-system";
 import { useFormatters } from "@/i18n/locale-provider";
 import type { StackScreenProps } from "@/navigation/routes";
+import { StackHeader } from "@/screens/common/stack-header";
 import { useSavedModule } from "@/screens/hooks/use-saved-module";
 import { useSensorFormat } from "@/screens/hooks/use-sensor-format";
-import { StackHeader } from "@/screens/modules/stack-header";
 import { useCalibrationHistory } from "./use-calibration-history";
 
 export function CalibrationDetailScreen({

@@ -8,9 +8,9 @@ import {
   sumDoses,
 } from "@/domain/dosing/advice/dose-history";
 import { PUMPS } from "@/domain/dosing/dose-event";
+import { StackHeader } from "@/screens/common/stack-header";
 import { useSavedModule } from "@/screens/hooks/use-saved-module";
 import { TimelineList } from "@/screens/journal/timeline-list";
-import { StackHeader } from "@/screens/modules/stack-header";
 import { useHistoryContext } from "./use-history-context";
 
 export function DoseLogScreen(): ReactElement {

@@ -8,8 +8,8 @@ import {
   StepIndicator,
 } from "@/design-system";
 import type { Pump } from "@/domain/dosing/dose-event";
+import { StackHeader } from "@/screens/common/stack-header";
 import { useSavedModule } from "@/screens/hooks/use-saved-module";
-import { StackHeader } from "@/screens/modules/stack-header";
 
 const STEP_COUNT = 3;
 

@@ -7,7 +7,7 @@ import { getVolumeRange } from "@/domain/dosing/advice/pump-flow";
 import type { Pump } from "@/domain/dosing/dose-event";
 import { isInRange } from "@/domain/readings/sensor";
 import { useFormatters } from "@/i18n/locale-provider";
-import { DiscardGuard } from "@/screens/journal/discard-guard";
+import { DiscardGuard } from "@/screens/common/discard-guard";
 import { PumpFlowStepLayout } from "./pump-flow-step-layout";
 
 type VolumeStepProps = {

@@ -2,7 +2,7 @@ import isMatch from "lodash/isMatch";
 import { type ReactElement, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { FormSheet } from "@/components/settings/form-sheet";
+import { FormSheet } from "@/components/common/form-sheet";
 import { useModuleServices } from "@/composition/services-context";
 import {
   AppText,

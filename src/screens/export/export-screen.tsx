@@ -9,9 +9,9 @@ import {
   ScreenLayout,
 } from "@/design-system";
 import { FILTER_SOURCES } from "@/domain/journal/timeline";
+import { StackHeader } from "@/screens/common/stack-header";
 import { useSavedModule } from "@/screens/hooks/use-saved-module";
 import { useStoredQueryOptions } from "@/screens/hooks/use-stored-query-options";
-import { StackHeader } from "@/screens/modules/stack-header";
 import { ExportForm } from "./export-form";
 
 export function ExportScreen(): ReactElement {

@@ -14,9 +14,9 @@ import type {
   UpdateBlocker,
   UpdateOutcome,
 } from "@/domain/firmware/firmware-update";
+import { StackHeader } from "@/screens/common/stack-header";
 import { useSavedModule } from "@/screens/hooks/use-saved-module";
 import { BluetoothNotice } from "@/screens/modules/bluetooth-notice";
-import { StackHeader } from "@/screens/modules/stack-header";
 
 type UpdateFailureStepProps = {
   outcome: Exclude<UpdateOutcome, { status: "installed" }>;

@@ -11,8 +11,8 @@ import {
   spacing,
 } from "@/design-system";
 import type { VersionChange } from "@/domain/firmware/firmware-update";
+import { StackHeader } from "@/screens/common/stack-header";
 import { useSavedModule } from "@/screens/hooks/use-saved-module";
-import { StackHeader } from "@/screens/modules/stack-header";
 
 export function UpdateSuccessStep({
   fromVersion,

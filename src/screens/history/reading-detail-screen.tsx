@@ -5,12 +5,12 @@ import { IconButton, ListRow, RowGroup, ScreenLayout } from "@/design-system";
 import { getBandSource } from "@/domain/settings/module-targets";
 import type { StackScreenProps } from "@/navigation/routes";
 import { ProbeHealthRow } from "@/screens/calibration/probe-health-row";
+import { StackHeader } from "@/screens/common/stack-header";
 import {
   useSavedModule,
   useTargetBands,
 } from "@/screens/hooks/use-saved-module";
 import { useSensorFormat } from "@/screens/hooks/use-sensor-format";
-import { StackHeader } from "@/screens/modules/stack-header";
 import { HistorySection } from "./history-section";
 import { LiveReadingHeadline } from "./live-reading-headline";
 

@@ -18,8 +18,8 @@ import {
 import { Button, playHaptic, ScreenLayout, useSnackbar } from "@/design-system";
 import type { JournalEntry } from "@/domain/journal/journal-entry";
 import { useFormatters } from "@/i18n/locale-provider";
+import { DiscardGuard } from "@/screens/common/discard-guard";
 import { ResetLearningSheet } from "@/screens/dosing/reset-learning-sheet";
-import { DiscardGuard } from "./discard-guard";
 
 type FormPhase =
   "editing" | "confirmingDelete" | "writing" | "offeringReset" | "finished";

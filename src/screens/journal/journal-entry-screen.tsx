@@ -4,8 +4,8 @@ import { useTranslation } from "react-i18next";
 import { useAppServices } from "@/composition/services-context";
 import { EmptyState, LoadingState, ScreenLayout } from "@/design-system";
 import type { StackScreenProps } from "@/navigation/routes";
+import { StackHeader } from "@/screens/common/stack-header";
 import { useSavedModule } from "@/screens/hooks/use-saved-module";
-import { StackHeader } from "@/screens/modules/stack-header";
 import { EntryForm } from "./entry-form";
 
 export function JournalEntryScreen({

@@ -3,9 +3,9 @@ import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 import { useAppServices } from "@/composition/services-context";
 import type { StackScreenProps } from "@/navigation/routes";
+import { StackHeader } from "@/screens/common/stack-header";
 import { ModuleNamingStep } from "./module-naming-step";
 import { ModuleScanStep } from "./module-scan-step";
-import { StackHeader } from "./stack-header";
 
 export function AddModuleScreen({
   navigation,

@@ -11,7 +11,7 @@ import {
   sizes,
   spacing,
 } from "@/design-system";
-import { StackHeader } from "@/screens/modules/stack-header";
+import { StackHeader } from "@/screens/common/stack-header";
 
 const APP_ICON = require("../../../assets/icon.png");
 

@@ -20,12 +20,12 @@ import { CROPS, type Crop, findCrop } from "@/domain/settings/crops";
 import { applyCrop, getBandSource } from "@/domain/settings/module-targets";
 import { useFormatters } from "@/i18n/locale-provider";
 import type { StackScreenProps } from "@/navigation/routes";
+import { StackHeader } from "@/screens/common/stack-header";
 import {
   useSavedModule,
   useTargetBands,
 } from "@/screens/hooks/use-saved-module";
 import { useSensorFormat } from "@/screens/hooks/use-sensor-format";
-import { StackHeader } from "@/screens/modules/stack-header";
 import { useSaveFailureSnackbar } from "./use-save-failure-snackbar";
 
 export function CropPickerScreen({

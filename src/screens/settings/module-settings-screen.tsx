@@ -10,6 +10,7 @@ import {
   ScreenLayout,
   spacing,
 } from "@/design-system";
+import { StackHeader } from "@/screens/common/stack-header";
 import { DosingSettingsGroup } from "@/screens/dosing/dosing-settings-group";
 import {
   useSavedModule,
@@ -18,7 +19,6 @@ import {
 import { useSensorFormat } from "@/screens/hooks/use-sensor-format";
 import { RemoveModuleSheet } from "@/screens/modules/remove-module-sheet";
 import { RenameModuleSheet } from "@/screens/modules/rename-module-sheet";
-import { StackHeader } from "@/screens/modules/stack-header";
 import { CropRow } from "./crop-row";
 
 export function ModuleSettingsScreen(): ReactElement {

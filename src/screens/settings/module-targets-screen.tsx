@@ -2,8 +2,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { RowGroup, ScreenLayout } from "@/design-system";
 import { SENSORS } from "@/domain/readings/sensor";
+import { StackHeader } from "@/screens/common/stack-header";
 import { useSavedModule } from "@/screens/hooks/use-saved-module";
-import { StackHeader } from "@/screens/modules/stack-header";
 import { CropRow } from "./crop-row";
 import { ModuleTargetCard } from "./module-target-card";
 

@@ -3,8 +3,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ListRow, RowGroup, ScreenLayout } from "@/design-system";
 import { SENSORS } from "@/domain/readings/sensor";
+import { StackHeader } from "@/screens/common/stack-header";
 import { ReadingLogGroup } from "@/screens/history/reading-log-group";
-import { StackHeader } from "@/screens/modules/stack-header";
 import { DefaultTargetRow } from "./default-target-row";
 import { DisplayGroup } from "./display-group";
 

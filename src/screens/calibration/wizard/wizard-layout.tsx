@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { AppText, ScreenLayout, StepIndicator, spacing } from "@/design-system";
 import type { Probe } from "@/domain/calibration/calibration-record";
+import { StackHeader } from "@/screens/common/stack-header";
 import { useSavedModule } from "@/screens/hooks/use-saved-module";
-import { StackHeader } from "@/screens/modules/stack-header";
 import { useIsShortWindow } from "./use-is-short-window";
 
 type WizardLayoutProps = {

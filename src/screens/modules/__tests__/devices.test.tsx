@@ -74,7 +74,7 @@ describe("the list", () => {
     await chooseAction("Rename");
     enterText("Name", "Basil");
 
-    await pressButton("Close");
+    await pressButton("Cancel");
     await pressButton("Keep editing");
 
     expect(screen.getByDisplayValue("Basil")).toBeOnTheScreen();

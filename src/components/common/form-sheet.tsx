@@ -1,6 +1,7 @@
 import { type ReactElement, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { BottomSheet, Button } from "@/design-system";
+import { BottomSheet } from "@/design-system";
+import { createDiscardQuestion } from "./discard-question";
 
 type FormSheetProps = {
   title: string;
@@ -24,20 +25,7 @@ export function FormSheet({
     ...sheetProps,
     onClose: hasUnsavedChanges ? () => setIsConfirmingDiscard(true) : onClose,
   };
-  const discardProps = {
-    title: t("common.discard.title"),
-    onClose: keepEditing,
-    footer: (
-      <>
-        <Button label={t("common.discard.keepEditing")} onPress={keepEditing} />
-        <Button
-          label={t("common.discard.confirm")}
-          variant="dangerSubtle"
-          onPress={onClose}
-        />
-      </>
-    ),
-  };
+  const discardProps = createDiscardQuestion(t, keepEditing, onClose);
 
   return (
     <BottomSheet

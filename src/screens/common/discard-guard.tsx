@@ -6,7 +6,8 @@ import {
 import { type ReactElement, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
-import { ConfirmationSheet } from "@/design-system";
+import { createDiscardQuestion } from "@/components/common/discard-question";
+import { BottomSheet } from "@/design-system";
 
 /** Asks before its screen is removed while `hasChanges`. */
 export function DiscardGuard({
@@ -25,22 +26,10 @@ export function DiscardGuard({
   });
   if (!blockedAction || !hasChanges) return null;
 
-  const closeSheet = (): void => setBlockedAction(null);
-  return (
-    <ConfirmationSheet
-      visible
-      title={t("common.discard.title")}
-      closeLabel={t("common.close")}
-      onClose={closeSheet}
-      primaryAction={{
-        label: t("common.discard.keepEditing"),
-        onPress: closeSheet,
-      }}
-      secondaryAction={{
-        label: t("common.discard.confirm"),
-        variant: "dangerSubtle",
-        onPress: () => navigation.dispatch(blockedAction),
-      }}
-    />
+  const question = createDiscardQuestion(
+    t,
+    () => setBlockedAction(null),
+    () => navigation.dispatch(blockedAction),
   );
+  return <BottomSheet visible closeLabel={t("common.close")} {...question} />;
 }
