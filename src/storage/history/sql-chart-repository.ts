@@ -22,7 +22,7 @@ export class SqlChartRepository implements ChartRepository {
 
   /**
    * Each bucket is one range scan of the primary key, whereas GROUP BY would sort every row.
-   * A scalar subquery returns one column, so its aggregates are packed as JSON.
+   * The result is one JSON text, because reading a row costs more than aggregating a bucket.
    */
   async listBuckets(
     moduleId: string,
@@ -33,26 +33,27 @@ export class SqlChartRepository implements ChartRepository {
     const column = VALUE_COLUMNS[sensor];
     const firstBucketEndMs =
       (Math.floor(startMs / bucketMs) + 1) * bucketMs - 1;
-    const bucketRows = `readings WHERE module_id = ?1
-      AND taken_at BETWEEN start_at AND end_at AND ${column} IS NOT NULL`;
-    const rows = await this.database.getAllAsync<{ json: string }>(
+    const [row] = await this.database.getAllAsync<{ json: string | null }>(
       `WITH RECURSIVE buckets (start_at, end_at) AS (
          SELECT ?2, MIN(?3, ?4)
          UNION ALL
          SELECT end_at + 1, MIN(end_at + ?5, ?4) FROM buckets WHERE end_at < ?4
        )
-       SELECT (
+       SELECT group_concat((
          SELECT json_object(
-           'firstAt', (SELECT MIN(taken_at) FROM ${bucketRows}),
-           'lastAt', (SELECT MAX(taken_at) FROM ${bucketRows}),
+           'firstAt', MIN(taken_at),
+           'lastAt', MAX(taken_at),
            'low', MIN(${column}),
            'average', AVG(${column}),
            'high', MAX(${column}),
            'sampledMs', COUNT(*) * ${LOG_INTERVAL_MS},
            'inTargetMs', SUM(${column} BETWEEN ?6 AND ?7) * ${LOG_INTERVAL_MS}
-         ) FROM ${bucketRows}
-       ) AS json
-       FROM buckets WHERE EXISTS (SELECT 1 FROM ${bucketRows}) ORDER BY start_at`,
+         )
+         FROM readings
+         WHERE module_id = ?1 AND taken_at BETWEEN start_at AND end_at AND ${column} IS NOT NULL
+         HAVING COUNT(*) > 0
+       ) ORDER BY start_at) AS json
+       FROM buckets`,
       [
         moduleId,
         startMs,
@@ -63,7 +64,7 @@ export class SqlChartRepository implements ChartRepository {
         targetLimits.max,
       ],
     );
-    return rows.map(({ json }) => JSON.parse(json));
+    return JSON.parse(`[${row?.json ?? ""}]`);
   }
 
   listDoses(
