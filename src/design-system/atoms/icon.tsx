@@ -1,9 +1,19 @@
-import MaterialIcons from "@expo/vector-icons/MaterialIcons";
+import createIconSet from "@expo/vector-icons/createIconSet";
 import type { ReactNode } from "react";
+import glyphMap from "../../../assets/fonts/icon-glyphs.json";
 import { useColorTokens } from "../theme/color-scheme";
 import { type ColorName, sizes } from "../tokens";
 
-export type IconGlyph = keyof typeof MaterialIcons.glyphMap;
+/** Add a Material Icons name with `node assets/fonts/subset-icons.mjs <name>`. */
+export type IconGlyph = keyof typeof glyphMap;
+
+const IconSet = createIconSet(
+  glyphMap,
+  "tankside-icons",
+  require("../../../assets/fonts/icons.ttf"),
+);
+
+export const iconFont = IconSet.font;
 
 type IconProps = { name: IconGlyph; size?: number; color?: ColorName };
 
@@ -14,7 +24,5 @@ export function Icon({
   color = "textPrimary",
 }: IconProps): ReactNode {
   const colors = useColorTokens();
-  return (
-    <MaterialIcons aria-hidden name={name} size={size} color={colors[color]} />
-  );
+  return <IconSet aria-hidden name={name} size={size} color={colors[color]} />;
 }
