@@ -70,6 +70,7 @@ test("unplugged probes, no answer, alert and disconnected", async ({
   await app.advanceTime(3000);
   await app.capture("dosing-unconfirmed");
   await pressButton(page, /^Stop/);
+  await app.capture("dosing-stopping");
   await app.advanceTime(7000);
   await app.capture("dosing-alert");
   await app.controlSimulator((simulator) => simulator.setAckMode("normal"));
@@ -90,6 +91,54 @@ test("no history", async ({ app, page }) => {
   await app.capture("dose-log-empty");
 });
 
+test("calibration", async ({ app, page }) => {
+  await openModule(app);
+  await pressButton(page, /^Calibrate,/);
+  await pressButton(page, "Calibrate pH");
+  await pressButton(page, "Start");
+  await pressButton(page, "Close");
+  await pressButton(page, "Calibrate EC");
+  await app.controlSimulator((simulator) => simulator.setAckMode("silent"));
+  await pressButton(page, "Start");
+  await pressButton(page, "Close");
+  await pressButton(page, /^Back$/);
+  await openTab(page, "Dosing");
+  await expect(page.getByText("A probe is being calibrated")).toBeVisible();
+  await app.capture("dosing-calibrating");
+});
+
+test("longest text", async ({ app, page }) => {
+  await app.open("?scenario=demo");
+  await app.controlSimulator((simulator) =>
+    simulator.restartApp(async () => {
+      const { settingsStorage, database } = simulator.storage;
+      await settingsStorage.setItem("settings.nutrientUnit", '"ppm700"');
+      await database.execAsync(`
+        UPDATE modules SET nickname = 'Greenhouse north wall, bench two' WHERE nickname = 'Tent A';
+        UPDATE doses SET value_after = value_before - 1.5 * actual_sec
+        WHERE pump = 'phDown' AND value_after IS NOT NULL`);
+    }),
+  );
+  await page.getByText("Greenhouse north wall").first().click();
+  await openTab(page, "Dosing");
+  await setFrame(app, { ph: 6.61 });
+  await expect(page.getByText("Dilute your pH Down")).toBeVisible();
+  await app.capture("dosing-dilute-longest-text");
+  await setFrame(app, { ec: 1.05 });
+  await app.capture("dosing-suggestion-longest-text");
+  await setFrame(app, { ec: 1.99 });
+  await pressButton(page, "Dose Nutrient");
+  await app.capture("dosing-confirm-longest-text");
+  await app.controlSimulator(({ modules: [{ pumps }] }) =>
+    pumps.setFault("ignoresStop"),
+  );
+  await pressButton(page, /anyway/);
+  await pressButton(page, "Dose log");
+  await app.capture("dose-log-longest-text");
+  await app.advanceTime(11_000);
+  await app.capture("dosing-alert-longest-text");
+});
+
 test("settings and pump flow", async ({ app, page }) => {
   await openModule(app);
   await pressButton(page, "Module settings");
@@ -106,10 +155,19 @@ test("settings and pump flow", async ({ app, page }) => {
   await app.capture("pump-flow-list");
   await pressButton(page, /pH Down/);
   await app.capture("pump-flow-priming");
+  await app.controlSimulator((simulator) => simulator.setPowerState("off"));
+  await app.advanceTime(60_000);
+  await app.capture("pump-flow-disconnected");
+  await app.controlSimulator((simulator) => simulator.setPowerState("on"));
+  await pressButton(page, "Reconnect");
   await pressButton(page, "The line is full");
   await app.capture("pump-flow-collection");
   await pressButton(page, "Run 30 s");
   await app.capture("pump-flow-running");
+  await pressButton(page, /^Stop/);
+  await expect(page.getByText("That run can't be used")).toBeVisible();
+  await app.capture("pump-flow-unusable-run");
+  await pressButton(page, "Run 30 s");
   await app.advanceTime(31_000);
   await page.getByLabel("Volume").last().fill("3600");
   await pressButton(page, "Save");

@@ -1,3 +1,4 @@
+import type { TestDependencies } from "@test/fakes/create-test-dependencies";
 import type { AdviceContext } from "@/domain/dosing/advice/advice-context";
 import type { DoseHistory } from "@/domain/dosing/advice/dose-history";
 import { DEFAULT_DOSING_SETTINGS } from "@/domain/dosing/advice/dosing-settings";
@@ -70,4 +71,14 @@ export function createAdviceContext({
     nutrientConfirmation: null,
     ...overrides,
   };
+}
+
+/** Moves `Date.now()` but not `performance.now()` while the app is in the background, as sleep does. */
+export function moveClockInBackground(
+  { appState }: TestDependencies,
+  durationMs: number,
+): void {
+  appState.setForeground(false);
+  jest.setSystemTime(Date.now() + durationMs);
+  appState.setForeground(true);
 }

@@ -15,6 +15,7 @@ export function createDoseAdvisor(
   const { hardwareId } = module;
   return new DoseAdvisor({
     ...module,
+    appState: app.dependencies.appState,
     history: new DoseHistoryService(
       new SqlDoseHistoryRepository(repositoryContext, hardwareId),
     ),

@@ -8,6 +8,7 @@ import { MS_PER_SECOND } from "@/domain/common/time";
 import {
   findSafeguards,
   type PlannedDose,
+  type Safeguard,
 } from "@/domain/dosing/advice/safeguards";
 import { useFormatters } from "@/i18n/locale-provider";
 import { useClockTick } from "@/screens/hooks/use-clock-tick";
@@ -16,7 +17,8 @@ import { useSensorFormat } from "@/screens/hooks/use-sensor-format";
 
 type DoseConfirmationSheetProps = {
   dose: PlannedDose;
-  onConfirm: () => void;
+  /** Receives the safeguards that the sheet showed at the tap. */
+  onConfirm: (confirmedKinds: Safeguard["kind"][]) => void;
   onClose: () => void;
 };
 
@@ -55,7 +57,7 @@ export function DoseConfirmationSheet({
         label: t(`dosing.confirm.${isClear ? "dose" : "doseAnyway"}`, {
           seconds: runSec,
         }),
-        onPress: onConfirm,
+        onPress: () => onConfirm(safeguards.map(({ kind }) => kind)),
       }}
     >
       {safeguards.map((safeguard) => {

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { useModuleServices } from "@/composition/services-context";
 import { listContentStyle, Notice, ScreenLayout } from "@/design-system";
-import type { PlannedDose } from "@/domain/dosing/advice/safeguards";
+import type { PlannedDose, Safeguard } from "@/domain/dosing/advice/safeguards";
 import { PUMPS } from "@/domain/dosing/dose-event";
 import { useFocusedStore } from "@/screens/hooks/use-focused-store";
 import { ReconnectPrompt } from "@/screens/modules/reconnect-prompt";
@@ -31,13 +31,17 @@ export function DosingScreen(): ReactElement {
   const reportOutcome = useDoseFeedback();
   const [doseToConfirm, setDoseToConfirm] = useState<PlannedDose | null>(null);
 
-  const startDose = (dose: PlannedDose): void => {
+  const requestDose = (
+    dose: PlannedDose,
+    confirmedKinds?: Safeguard["kind"][],
+  ): void => {
+    if (doseAdvisor.needsConfirmation(dose, confirmedKinds)) {
+      // The copy renders an open sheet again, with the safeguard that it did not show yet.
+      setDoseToConfirm({ ...dose });
+      return;
+    }
     setDoseToConfirm(null);
     void doseAdvisor.startDose(dose).then(reportOutcome);
-  };
-  const requestDose = (dose: PlannedDose): void => {
-    if (doseAdvisor.needsConfirmation(dose)) setDoseToConfirm(dose);
-    else startDose(dose);
   };
 
   return (
@@ -62,7 +66,8 @@ export function DosingScreen(): ReactElement {
             )}
             {PUMPS.map((pump) => (
               <View
-                key={pump}
+                // A new key guarantees an `onLayout`, which decides whether Stop is in view.
+                key={`${pump}:${pump === activePump}`}
                 onLayout={(event) => cards.onCardLayout(pump, event)}
               >
                 {pump === activePump ? (
@@ -82,7 +87,7 @@ export function DosingScreen(): ReactElement {
       {doseToConfirm && (
         <DoseConfirmationSheet
           dose={doseToConfirm}
-          onConfirm={() => startDose(doseToConfirm)}
+          onConfirm={(kinds) => requestDose(doseToConfirm, kinds)}
           onClose={() => setDoseToConfirm(null)}
         />
       )}

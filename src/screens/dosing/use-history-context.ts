@@ -1,3 +1,4 @@
+import { useEffect } from "react";
 import { useModuleServices } from "@/composition/services-context";
 import { MS_PER_MINUTE, MS_PER_SECOND } from "@/domain/common/time";
 import type { HistoryContext } from "@/domain/dosing/advice/advice-context";
@@ -15,5 +16,7 @@ export function useHistoryContext(): HistoryContext {
   );
   const context = { nowMs: Date.now(), history, settings };
   useClockTick(findMixing(context, "ph") ? MS_PER_SECOND : MS_PER_MINUTE);
+  // A disconnected module sends no reading that would reveal a jump of the clock.
+  useEffect(() => doseAdvisor.history.synchronizeClock());
   return context;
 }

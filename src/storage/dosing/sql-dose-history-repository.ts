@@ -53,10 +53,11 @@ export class SqlDoseHistoryRepository implements DoseHistoryRepository {
 
   listDisturbances(sinceMs: number): Promise<Disturbance[]> {
     return this.context.database.getAllAsync<Disturbance>(
-      `SELECT kind, occurred_at AS occurredAt FROM journal_entries
+      `SELECT kind, occurred_at AS occurredAt, occurred_at AS storedOccurredAt
+       FROM journal_entries
        WHERE module_id = ?1 AND occurred_at >= ?2 AND kind <> 'note'
        UNION ALL
-       SELECT 'calibration', completed_at FROM calibrations
+       SELECT 'calibration', completed_at, completed_at FROM calibrations
        WHERE module_id = ?1 AND completed_at >= ?2`,
       [this.moduleId, sinceMs],
     );

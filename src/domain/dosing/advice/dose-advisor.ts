@@ -5,18 +5,20 @@ import type {
   DosingService,
 } from "@/domain/dosing/dosing-service";
 import type { ModuleAvailability } from "@/domain/modules/module-availability";
+import type { AppStateSource } from "@/domain/ports/device";
 import type { LiveReadings } from "@/domain/readings/live-readings";
 import type { AdviceContext, NutrientConfirmation } from "./advice-context";
 import type { DoseHistoryService } from "./dose-history-service";
 import type { DosingSettingsService } from "./dosing-settings";
 import { getValueBefore, measureResponse } from "./measurement";
-import { findSafeguards, type PlannedDose } from "./safeguards";
+import { findSafeguards, type PlannedDose, type Safeguard } from "./safeguards";
 
 type DoseAdvisorOptions = {
   dosing: DosingService;
   doseRecorder: DoseRecorder;
   availability: ModuleAvailability;
   liveReadings: LiveReadings;
+  appState: AppStateSource;
   history: DoseHistoryService;
   settings: DosingSettingsService;
   getTargets: () => Pick<AdviceContext, "bands" | "units">;
@@ -40,6 +42,14 @@ export class DoseAdvisor {
       ),
       options.liveReadings.onSample(() => this.measurePendingDose()),
       options.onDisturbanceChange(() => void this.history.reloadDisturbances()),
+      options.appState.subscribe((isForeground) =>
+        this.history.handleAppStateChange(isForeground),
+      ),
+      options.dosing.store.subscribe(({ alert }, previous) => {
+        const wasBlocking = previous.alert?.isPumpOff === false;
+        const isBlocking = alert?.isPumpOff === false;
+        if (wasBlocking && !isBlocking) this.history.recordOverrunEnd();
+      }),
     ];
   }
 
@@ -63,11 +73,20 @@ export class DoseAdvisor {
     };
   }
 
-  /** False while the module is not free, so that "Pump busy" precedes any question. */
-  needsConfirmation(dose: PlannedDose): boolean {
+  /**
+   * Whether a safeguard outside `confirmedKinds` applies. False while the module is not free,
+   * so that "Pump busy" precedes any question.
+   */
+  needsConfirmation(
+    dose: PlannedDose,
+    confirmedKinds: Safeguard["kind"][] = [],
+  ): boolean {
+    this.history.synchronizeClock();
     return (
       this.options.availability.blockReason === null &&
-      findSafeguards(this.getContext(), dose).length > 0
+      findSafeguards(this.getContext(), dose).some(
+        ({ kind }) => !confirmedKinds.includes(kind),
+      )
     );
   }
 
@@ -99,7 +118,7 @@ export class DoseAdvisor {
   }
 
   private measurePendingDose(): void {
-    this.history.clampFutureTimes();
+    this.history.synchronizeClock();
     const measurement = measureResponse(this.getContext());
     if (measurement) this.history.recordMeasurement(measurement);
   }

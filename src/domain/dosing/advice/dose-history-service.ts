@@ -1,16 +1,25 @@
+import find from "lodash/find";
 import unionBy from "lodash/unionBy";
 import { createStore } from "zustand/vanilla";
 import { ignoreReportedFailure } from "@/domain/common/storage-failure";
 import type { DoseEvent, Pump } from "@/domain/dosing/dose-event";
 import type { DoseChange } from "@/domain/dosing/dose-recorder";
+import { ClockJumpDetector } from "./clock-jump-detector";
 import {
   type Disturbance,
   type DoseHistory,
   findLastDose,
   HISTORY_DURATION_MS,
+  type HistoryDose,
   type MeasuredResponse,
 } from "./dose-history";
+import {
+  clampTimes,
+  getLatestTime,
+  shiftTimes,
+} from "./history-time-correction";
 import type { Measurement } from "./measurement";
+import { getDoseEndMs } from "./mixing";
 
 export interface DoseHistoryRepository {
   listDoses(sinceMs: number): Promise<DoseEvent[]>;
@@ -29,6 +38,7 @@ export class DoseHistoryService {
     responses: [],
     disturbances: [],
   }));
+  private readonly clock = new ClockJumpDetector();
   private lastOperation: Promise<void> = Promise.resolve();
 
   constructor(private readonly repository: DoseHistoryRepository) {}
@@ -48,13 +58,20 @@ export class DoseHistoryService {
         this.repository.listDisturbances(getHistoryStartMs()),
         this.repository.listResponses(),
       ]);
-      this.store.setState({ disturbances, responses });
+      this.synchronizeClock();
+      this.store.setState({
+        disturbances: disturbances.map((entry) =>
+          this.keepCorrectedTime(entry),
+        ),
+        responses,
+      });
       this.clampFutureTimes();
     });
   }
 
   applyDoseChange({ dose, isDeleted }: DoseChange): void {
     if (dose.kind === "flowMeasurement") return;
+    this.synchronizeClock();
     const history = this.store.getState();
     const { id, actualSec, result, failure } = dose;
     if (isDeleted) {
@@ -94,27 +111,44 @@ export class DoseHistoryService {
     });
   }
 
-  /** Without this, setting the clock back would extend mixing until it caught up. Memory only. */
-  clampFutureTimes(): void {
-    const nowMs = Date.now();
-    const { doses, disturbances } = this.store.getState();
-    const hasFutureTime =
-      doses.some(({ startedAt }) => startedAt > nowMs) ||
-      disturbances.some(({ occurredAt }) => occurredAt > nowMs);
-    if (!hasFutureTime) return;
-    this.store.setState({
-      doses: doses.map((dose) => ({
-        ...dose,
-        startedAt: Math.min(dose.startedAt, nowMs),
-      })),
-      disturbances: disturbances.map(({ kind, occurredAt }) => ({
-        kind,
-        occurredAt: Math.min(occurredAt, nowMs),
-      })),
-    });
+  /** Starts the mixing time of the last dose now, since its pump may have run until now. */
+  recordOverrunEnd(): void {
+    this.synchronizeClock();
+    const dose = this.store.getState().doses.at(-1);
+    if (dose?.failure !== "stopNotConfirmed") return;
+    const plannedEndMs = getDoseEndMs({ ...dose, overrunMs: 0 });
+    const overrunMs = Math.max(0, Date.now() - plannedEndMs);
+    this.updateDose(dose.id, { overrunMs });
   }
 
-  private updateDose(id: string, changes: Partial<DoseEvent>): void {
+  /** Corrects the times in memory for a jump of the phone's clock. The log keeps its own. */
+  synchronizeClock(): void {
+    const jumpMs = this.clock.measureJumpMs();
+    if (jumpMs === 0) return;
+    this.store.setState((history) => shiftTimes(history, jumpMs));
+  }
+
+  handleAppStateChange(isForeground: boolean): void {
+    this.synchronizeClock();
+    this.clock.isForeground = isForeground;
+  }
+
+  /** Without this, a clock that was set back would extend mixing until it caught up. */
+  private clampFutureTimes(): void {
+    const nowMs = Date.now();
+    const rollbackMs = getLatestTime(this.store.getState()) - nowMs;
+    if (rollbackMs <= 0) return;
+    this.clock.recordRollback(rollbackMs);
+    this.store.setState((history) => clampTimes(history, nowMs));
+  }
+
+  private keepCorrectedTime(stored: Disturbance): Disturbance {
+    const { kind, storedOccurredAt } = stored;
+    const { disturbances } = this.store.getState();
+    return find(disturbances, { kind, storedOccurredAt }) ?? stored;
+  }
+
+  private updateDose(id: string, changes: Partial<HistoryDose>): void {
     this.store.setState(({ doses }) => ({
       doses: doses.map((dose) =>
         dose.id === id ? { ...dose, ...changes } : dose,

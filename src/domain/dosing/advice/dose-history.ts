@@ -19,6 +19,13 @@ export type Disturbance = {
     | "calibration";
   /** Epoch milliseconds. */
   occurredAt: number;
+  /** The stored `occurredAt`, which differs after a jump of the phone's clock. */
+  storedOccurredAt: number;
+};
+
+export type HistoryDose = DoseEvent & {
+  /** How long after its planned end the pump may still have run. Not stored. */
+  overrunMs?: number;
 };
 
 /** The effect of one dose, or of back-to-back runs of one pump. Values are in stored units. */
@@ -31,7 +38,7 @@ export type MeasuredResponse = {
 
 export type DoseHistory = {
   /** In order of insertion, without flow measurements: the last 7 days and each pump's last dose. */
-  doses: DoseEvent[];
+  doses: HistoryDose[];
   /** Latest first. */
   responses: MeasuredResponse[];
   disturbances: Disturbance[];

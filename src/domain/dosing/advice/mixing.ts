@@ -8,7 +8,7 @@ import {
   type Pump,
 } from "@/domain/dosing/dose-event";
 import type { DosedSensor, HistoryContext } from "./advice-context";
-import type { Disturbance } from "./dose-history";
+import type { Disturbance, HistoryDose } from "./dose-history";
 
 /** Nutrient concentrate is acidic, so it moves pH as well as EC. */
 const MIXING_SOURCES: Record<DosedSensor, (Pump | Disturbance["kind"])[]> = {
@@ -25,8 +25,9 @@ export type Mixing = {
   remainingMs: number;
 };
 
-export function getDoseEndMs(dose: DoseEvent): number {
-  return dose.startedAt + getCountedSec(dose) * MS_PER_SECOND;
+export function getDoseEndMs(dose: HistoryDose): number {
+  const runMs = getCountedSec(dose) * MS_PER_SECOND + (dose.overrunMs ?? 0);
+  return dose.startedAt + runMs;
 }
 
 export function getMixingDurationMs({ settings }: HistoryContext): number {

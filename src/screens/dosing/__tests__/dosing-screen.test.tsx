@@ -1,4 +1,6 @@
 import { FakeModule } from "@test/fakes/module/fake-module";
+import { openWizard } from "@test/support/calibration-steps";
+import { moveClockInBackground } from "@test/support/dose-advice";
 import { installFakeTimers } from "@test/support/fake-timers";
 import {
   advanceTimers,
@@ -9,7 +11,7 @@ import {
   renderDashboard,
   restartApp,
 } from "@test/support/render-app";
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 
 installFakeTimers();
 
@@ -130,12 +132,52 @@ it("sends nothing when the link drops before the confirmation", async () => {
   expect(module.getPumpRuns()).toEqual([]);
 });
 
+it("asks again when a safeguard arises that the sheet did not show yet", async () => {
+  const { dependencies, module } = await renderDosing(5.2);
+  await pressButton("Dose pH Down");
+  // The live reading is withdrawn until the next frame.
+  await applyChange(() => moveClockInBackground(dependencies, 0));
+
+  await pressButton("Dose 1 s anyway");
+
+  expect(screen.getByText("There is no live pH reading")).toBeOnTheScreen();
+  expect(module.getPumpRuns()).toEqual([]);
+});
+
+it("disables Dose and names the reason during a calibration", async () => {
+  const { module } = await renderDashboard();
+  await openWizard();
+  module.setAckMode("silent");
+  await pressButton("Start");
+  await pressButton("Close");
+  await pressButton("Back");
+
+  await openTab("Dosing");
+
+  expect(screen.getByText("A probe is being calibrated")).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "Dose pH Up" })).toBeDisabled();
+});
+
+it("shows the Stop bar while the running pump's card is scrolled out of view", async () => {
+  await renderDosing();
+  await pressButton("Dose Nutrient");
+  const card = screen.getByRole("button", { name: STOP_NUTRIENT });
+
+  await applyChange(() =>
+    fireEvent(card, "layout", {
+      nativeEvent: { layout: { x: 0, y: 2000, width: 390, height: 200 } },
+    }),
+  );
+
+  expect(screen.getByText("Nutrient · 5 s left")).toBeOnTheScreen();
+});
+
 it("suggests a run time from a measured test dose, and Use only sets the stepper", async () => {
-  const { module } = await renderDosing(7.15);
+  const { dependencies, module } = await renderDosing(7.15);
   expect(screen.getByText("Try a 1 s test dose of pH Down")).toBeOnTheScreen();
   await runPhDownDose();
   module.setReadingFrame(createFrame(6.85));
-  jest.setSystemTime(Date.now() + 300_000);
+  await applyChange(() => moveClockInBackground(dependencies, 300_000));
   await advanceTimers(2000);
 
   await pressButton("Use");

@@ -1,3 +1,4 @@
+import { moveClockInBackground } from "@test/support/dose-advice";
 import { installFakeTimers } from "@test/support/fake-timers";
 import {
   type ConnectedModule,
@@ -43,9 +44,14 @@ async function runDose(pump: Pump, runSec: number) {
   await jest.advanceTimersByTimeAsync(runSec * 1000 + 1500);
 }
 
-/** Moves the clock without the frames in between, then delivers one. */
+/** Moves the clock in the background, as sleep does, then delivers a frame. */
 async function skipTime(durationMs: number) {
-  jest.setSystemTime(Date.now() + durationMs);
+  moveClockInBackground(fixture.dependencies, durationMs);
+  await jest.advanceTimersByTimeAsync(1100);
+}
+
+async function jumpClock(jumpMs: number) {
+  jest.setSystemTime(Date.now() + jumpMs);
   await jest.advanceTimersByTimeAsync(1100);
 }
 
@@ -215,12 +221,15 @@ describe("mixing", () => {
     expect(getSafeguardKinds("phDown")).toEqual(["mixing"]);
   });
 
-  it("ends on time after the clock is set back", async () => {
+  it("starts when a pump that overran is confirmed off", async () => {
+    fixture.module.pumps.setFault("ignoresStop");
     await runDose("phDown", 1);
-    await skipTime(-MS_PER_DAY);
-    await skipTime(MIXING_MS + 1000);
+    await jest.advanceTimersByTimeAsync(5000);
+    await skipTime(2 * MIXING_MS);
+    fixture.module.pumps.setFault("none");
+    await jest.advanceTimersByTimeAsync(2000);
 
-    expect(getSafeguardKinds("phDown")).toEqual([]);
+    expect(getSafeguardKinds("phDown")).toEqual(["mixing"]);
   });
 
   it("does not start for a rejected dose", async () => {
@@ -241,6 +250,95 @@ describe("mixing", () => {
     await saveEntry("phAdjusted", Date.now() - MS_PER_HOUR);
 
     expect(getSafeguardKinds("phDown")).toEqual([]);
+  });
+});
+
+describe("a jump of the clock", () => {
+  async function restartWithClockSetBack() {
+    fixture.app.dispose();
+    jest.setSystemTime(Date.now() - MS_PER_DAY);
+    await restartServices();
+  }
+
+  describe.each([-MS_PER_DAY, MS_PER_DAY])("by %i ms", (jumpMs) => {
+    it("does not end mixing early", async () => {
+      await runDose("phDown", 1);
+      await jumpClock(jumpMs);
+      await skipTime(MIXING_MS - 10_000);
+
+      expect(getSafeguardKinds("phDown")).toEqual(["mixing"]);
+    });
+
+    it("does not extend mixing", async () => {
+      await runDose("phDown", 1);
+      await skipTime(MIXING_MS - 10_000);
+      await jumpClock(jumpMs);
+      await skipTime(10_000);
+
+      expect(getSafeguardKinds("phDown")).toEqual([]);
+    });
+
+    it("does not end a hand adjustment's mixing when the journal reloads", async () => {
+      await saveEntry("phAdjusted");
+      await jumpClock(jumpMs);
+      await getAdvisor().history.reloadDisturbances();
+
+      expect(getSafeguardKinds("phDown")).toEqual(["mixing"]);
+    });
+
+    it("does not reset the 24-hour limit", async () => {
+      await getAdvisor().settings.updateSettings({
+        dailyLimitSec: { phDown: 5 },
+      });
+      await runDose("phDown", 5);
+      await jumpClock(jumpMs);
+
+      expect(getSafeguardKinds("phDown")).toContain("dailyLimit");
+    });
+  });
+
+  it("does not skip the confirmation before the next reading", async () => {
+    await runDose("phDown", 1);
+    jest.setSystemTime(Date.now() + MS_PER_HOUR);
+
+    expect(getAdvisor().needsConfirmation({ pump: "phDown", runSec: 1 })).toBe(
+      true,
+    );
+  });
+
+  it("does not measure a dose that is still mixing", async () => {
+    await runDose("phDown", 4);
+    await jumpClock(2 * MIXING_MS);
+
+    expect(getHistory().responses).toEqual([]);
+  });
+
+  it.each<[string, () => Promise<void>]>([
+    ["in the background", () => skipTime(-MS_PER_DAY)],
+    ["before a restart", restartWithClockSetBack],
+  ])("back %s, then forward again, does not end mixing", async (_, setBack) => {
+    await runDose("phDown", 1);
+    await setBack();
+    await skipTime(MS_PER_DAY);
+
+    expect(getSafeguardKinds("phDown")).toEqual(["mixing"]);
+  });
+
+  it("back before a restart ends mixing within the mixing time", async () => {
+    await runDose("phDown", 1);
+    await restartWithClockSetBack();
+    await skipTime(MIXING_MS);
+
+    expect(getSafeguardKinds("phDown")).toEqual([]);
+  });
+
+  it("back before a restart discards the pending measurement", async () => {
+    await runDose("phDown", 4);
+    await restartWithClockSetBack();
+    await skipTime(MIXING_MS);
+    await finishMixing();
+
+    expect(getHistory().responses).toEqual([]);
   });
 });
 

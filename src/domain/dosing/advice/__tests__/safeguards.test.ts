@@ -73,7 +73,8 @@ describe("mixing", () => {
     ["nutrientAdjusted", "nutrient", ["mixing"]],
     ["topUp", "nutrient", []],
   ] as const)("after a %s entry, finds for %s: %j", (kind, pump, expected) => {
-    const disturbances = [{ kind, occurredAt: TEST_START_TIME - 60_000 }];
+    const occurredAt = TEST_START_TIME - 60_000;
+    const disturbances = [{ kind, occurredAt, storedOccurredAt: occurredAt }];
 
     expect(findKinds(pump, 1, { disturbances })).toEqual(expected);
   });
