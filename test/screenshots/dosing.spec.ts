@@ -15,6 +15,15 @@ function openTab(page: Page, name: string): Promise<void> {
   return page.getByRole("tab", { name }).click();
 }
 
+/** The attempt is stored in real time, so the clock must not advance before the pump runs. */
+function waitForCountdown(page: Page): Promise<void> {
+  return page
+    .getByText(/s left/)
+    .filter({ visible: true })
+    .first()
+    .waitFor();
+}
+
 async function setFrame(app: PreviewPage, values: object): Promise<void> {
   await app.page.evaluate(
     (frame) => globalThis.simulator.setReadingFrame(frame),
@@ -32,6 +41,7 @@ test("suggestion, run, mixing and log", async ({ app, page }) => {
   await pressButton(page, "Use");
   await app.capture("dosing-suggestion");
   await pressButton(page, "Dose pH Down");
+  await waitForCountdown(page);
   await app.advanceTime(11_000);
   await app.capture("dosing-mixing");
   await pressButton(page, "Dose pH Down");
@@ -42,6 +52,7 @@ test("suggestion, run, mixing and log", async ({ app, page }) => {
     .getByRole("button", { name: "Longer Nutrient dose" })
     .click({ clickCount: 24 });
   await pressButton(page, "Dose Nutrient");
+  await waitForCountdown(page);
   await app.capture("dosing-running");
   await openTab(page, "Dashboard");
   await app.capture("dosing-stop-bar");
@@ -115,7 +126,7 @@ test("longest text", async ({ app, page }) => {
       await settingsStorage.setItem("settings.nutrientUnit", '"ppm700"');
       await database.execAsync(`
         UPDATE modules SET nickname = 'Greenhouse north wall, bench two' WHERE nickname = 'Tent A';
-        UPDATE doses SET value_after = value_before - 1.5 * actual_sec
+        UPDATE doses SET value_after = value_before - 1.2, measured_run_sec = 1
         WHERE pump = 'phDown' AND value_after IS NOT NULL`);
     }),
   );
@@ -133,10 +144,11 @@ test("longest text", async ({ app, page }) => {
     pumps.setFault("ignoresStop"),
   );
   await pressButton(page, /anyway/);
+  await waitForCountdown(page);
   await pressButton(page, "Dose log");
   await app.capture("dose-log-longest-text");
   await app.advanceTime(11_000);
-  await app.capture("dosing-alert-longest-text");
+  await app.capture("dose-log-alert-longest-text");
 });
 
 test("settings and pump flow", async ({ app, page }) => {
@@ -163,11 +175,13 @@ test("settings and pump flow", async ({ app, page }) => {
   await pressButton(page, "The line is full");
   await app.capture("pump-flow-collection");
   await pressButton(page, "Run 30 s");
+  await waitForCountdown(page);
   await app.capture("pump-flow-running");
   await pressButton(page, /^Stop/);
   await expect(page.getByText("That run can't be used")).toBeVisible();
   await app.capture("pump-flow-unusable-run");
   await pressButton(page, "Run 30 s");
+  await waitForCountdown(page);
   await app.advanceTime(31_000);
   await page.getByLabel("Volume").last().fill("3600");
   await pressButton(page, "Save");

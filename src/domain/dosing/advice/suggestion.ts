@@ -1,4 +1,3 @@
-import clamp from "lodash/clamp";
 import {
   MAX_DOSE_SEC,
   MIN_DOSE_SEC,
@@ -28,6 +27,15 @@ const NON_URGENT_PH_RANGE = { min: 5, max: 7 };
 /** From the near limit. The rest of the band absorbs the non-linear pH response. */
 const TARGET_BAND_FRACTION = 0.25;
 const MAX_RUN_GROWTH_FACTOR = 2;
+/**
+ * A suggested run must not cross the band even at this multiple of the measured response.
+ * Acid acts more strongly as pH falls below 6.5, where the phosphate buffer runs out.
+ */
+const RESPONSE_SAFETY_FACTORS: Record<Pump, number> = {
+  phUp: 1,
+  phDown: 2,
+  nutrient: 1,
+};
 
 type Suggestion =
   | {
@@ -99,19 +107,16 @@ function chooseRunSec(
 ): number {
   const { min, max } = context.bands[PUMP_SENSORS[pump]];
   const distanceToBand = PUMP_DIRECTIONS[pump] > 0 ? min - value : value - max;
-  const targetChange = distanceToBand + TARGET_BAND_FRACTION * (max - min);
+  const bandWidth = max - min;
+  const targetChange = distanceToBand + TARGET_BAND_FRACTION * bandWidth;
+  const maxChangePerSec = RESPONSE_SAFETY_FACTORS[pump] * changePerSec;
   const maxRunSec = Math.min(
+    Math.floor((distanceToBand + bandWidth) / maxChangePerSec),
     MAX_RUN_GROWTH_FACTOR * longestRunSec,
     MAX_DOSE_SEC,
     context.settings.dailyLimitSec[pump] - getDailyUsedSec(context, pump),
   );
   // A `changePerSec` of 0 gives Infinity, and so `maxRunSec`.
-  const runSec = clamp(
-    Math.round(targetChange / changePerSec),
-    MIN_DOSE_SEC,
-    maxRunSec,
-  );
-  // Rounding up can cross a narrow band.
-  const isSafe = findSafeguards(context, { pump, runSec }).length === 0;
-  return isSafe ? runSec : runSec - 1;
+  const runSec = Math.min(Math.round(targetChange / changePerSec), maxRunSec);
+  return Math.max(runSec, MIN_DOSE_SEC);
 }

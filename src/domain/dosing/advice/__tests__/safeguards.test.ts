@@ -10,12 +10,16 @@ import { findSafeguards } from "../safeguards";
 
 const HOUR_SEC = 3600;
 
-function find(pump: Pump, runSec: number, overrides: AdviceOverrides = {}) {
+function findDoseSafeguards(
+  pump: Pump,
+  runSec: number,
+  overrides: AdviceOverrides = {},
+) {
   return findSafeguards(createAdviceContext(overrides), { pump, runSec });
 }
 
-function findKinds(...parameters: Parameters<typeof find>) {
-  return find(...parameters).map(({ kind }) => kind);
+function findKinds(...parameters: Parameters<typeof findDoseSafeguards>) {
+  return findDoseSafeguards(...parameters).map(({ kind }) => kind);
 }
 
 function createResponse(
@@ -27,7 +31,7 @@ function createResponse(
 }
 
 it.each(PUMPS)("finds none for an ordinary %s dose", (pump) => {
-  expect(find(pump, 5)).toEqual([]);
+  expect(findDoseSafeguards(pump, 5)).toEqual([]);
 });
 
 it("names every reason that applies", () => {
@@ -53,7 +57,7 @@ describe("mixing", () => {
   ])("counts 5 minutes from a dose that ended %i s ago", (ageSec, expected) => {
     const doses = [createPastDose("phDown", 4, ageSec)];
 
-    expect(find("phDown", 4, { doses })).toMatchObject(expected);
+    expect(findDoseSafeguards("phDown", 4, { doses })).toMatchObject(expected);
   });
 
   it.each([
@@ -91,7 +95,7 @@ describe("mixing", () => {
   it("limits remainingMs to the mixing time for a dose in the future", () => {
     const doses = [createPastDose("phDown", 4, -HOUR_SEC)];
 
-    expect(find("phDown", 1, { doses })).toMatchObject([
+    expect(findDoseSafeguards("phDown", 1, { doses })).toMatchObject([
       { remainingMs: 300_000 },
     ]);
   });
@@ -122,11 +126,13 @@ describe("probes", () => {
       { reading, excludedSensors: { ph: true, ec: false, temp: false } },
     ],
   ])("reports the cause %s", (cause, overrides) => {
-    expect(find("phUp", 1, overrides)).toEqual([{ kind: "noReading", cause }]);
+    expect(findDoseSafeguards("phUp", 1, overrides)).toEqual([
+      { kind: "noReading", cause },
+    ]);
   });
 
   it("ignores an error of the other pump's probe", () => {
-    expect(find("nutrient", 1, { reading })).toEqual([]);
+    expect(findDoseSafeguards("nutrient", 1, { reading })).toEqual([]);
   });
 
   it.each([
@@ -157,7 +163,7 @@ describe("24-hour limit", () => {
     [10, []],
     [11, [{ kind: "dailyLimit", usedSec: 110, limitSec: 120 }]],
   ])("with 110 s counted, finds for %i s: %j", (runSec, expected) => {
-    expect(find("phDown", runSec, { doses })).toEqual(expected);
+    expect(findDoseSafeguards("phDown", runSec, { doses })).toEqual(expected);
   });
 });
 
@@ -194,7 +200,9 @@ describe("overshoot", () => {
   ])(
     "at pH 6.00 and 0.1 per second, finds for %i s: %j",
     (runSec, expected) => {
-      expect(find("phDown", runSec, { responses })).toEqual(expected);
+      expect(findDoseSafeguards("phDown", runSec, { responses })).toEqual(
+        expected,
+      );
     },
   );
 

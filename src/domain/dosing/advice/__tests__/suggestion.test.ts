@@ -8,7 +8,10 @@ import type { Reading } from "@/domain/readings/reading";
 import { DEFAULT_TARGET_BANDS } from "@/domain/readings/target-band";
 import { suggestNextStep } from "../suggestion";
 
-function suggest(values: Partial<Reading>, overrides: AdviceOverrides = {}) {
+function getSuggestion(
+  values: Partial<Reading>,
+  overrides: AdviceOverrides = {},
+) {
   return suggestNextStep(
     createAdviceContext({ reading: createReading(values), ...overrides }),
   );
@@ -31,11 +34,11 @@ it.each([
   ["pH below 5 before high EC", { ph: 4.9, ecMsCm: 2.4 }, "phUp"],
   ["low EC despite a pH probe error", { ph: null, ecMsCm: 0.9 }, "nutrient"],
 ])("suggests a 1 s test dose for %s", (_, values, pump) => {
-  expect(suggest(values)).toEqual({ kind: "testDose", pump, runSec: 1 });
+  expect(getSuggestion(values)).toEqual({ kind: "testDose", pump, runSec: 1 });
 });
 
 it("suggests water for high EC", () => {
-  expect(suggest({ ph: 6.8, ecMsCm: 2.4 })).toEqual({ kind: "addWater" });
+  expect(getSuggestion({ ph: 6.8, ecMsCm: 2.4 })).toEqual({ kind: "addWater" });
 });
 
 it.each([
@@ -58,20 +61,20 @@ it.each([
     { responses: [createResponse(30, 0.01)] },
   ],
 ])("suggests nothing when %s", (_, values, overrides) => {
-  expect(suggest(values, overrides)).toBeNull();
+  expect(getSuggestion(values, overrides)).toBeNull();
 });
 
 it.each([
   ["pH", { ph: 6.8, phStable: false }],
   ["EC, which comes first,", { ph: 6.8, ecMsCm: 0.9, ecStable: false }],
 ])("waits while %s is settling", (_, values) => {
-  expect(suggest(values)).toEqual({ kind: "awaitStableReading" });
+  expect(getSuggestion(values)).toEqual({ kind: "awaitStableReading" });
 });
 
 it("aims a quarter of the way into the band", () => {
   const responses = [createResponse(4, 0.4), createResponse(2, 0.2)];
 
-  expect(suggest({ ph: 6.85 }, { responses })).toEqual({
+  expect(getSuggestion({ ph: 6.85 }, { responses })).toEqual({
     kind: "dose",
     pump: "phDown",
     runSec: 6,
@@ -83,7 +86,9 @@ it("aims a quarter of the way into the band", () => {
 it("uses the latest response when it is stronger than the mean", () => {
   const responses = [createResponse(3, 0.6), createResponse(20, 0.4)];
 
-  expect(suggest({ ph: 6.85 }, { responses })).toMatchObject({ runSec: 3 });
+  expect(getSuggestion({ ph: 6.85 }, { responses })).toMatchObject({
+    runSec: 3,
+  });
 });
 
 it.each([
@@ -107,7 +112,7 @@ it.each([
     7,
   ],
 ])("caps runSec at %s", (_, overrides, runSec) => {
-  expect(suggest({ ph: 7.5 }, overrides)).toMatchObject({
+  expect(getSuggestion({ ph: 7.5 }, overrides)).toMatchObject({
     kind: "dose",
     runSec,
   });
@@ -117,12 +122,20 @@ it("rounds down when rounding up would cross a narrow band", () => {
   const bands = { ...DEFAULT_TARGET_BANDS, ph: { min: 5.8, max: 6 } };
 
   expect(
-    suggest({ ph: 6.75 }, { bands, responses: [createResponse(1, 0.5)] }),
+    getSuggestion({ ph: 6.75 }, { bands, responses: [createResponse(1, 0.5)] }),
   ).toMatchObject({ runSec: 1 });
 });
 
+it("keeps pH Down from crossing the band at twice the measured response", () => {
+  const bands = { ...DEFAULT_TARGET_BANDS, ph: { min: 5.5, max: 6 } };
+
+  expect(
+    getSuggestion({ ph: 6.8 }, { bands, responses: [createResponse(10, 1)] }),
+  ).toMatchObject({ runSec: 6, expectedValue: expect.closeTo(6.2) });
+});
+
 it("says to dilute when 1 s would cross the band", () => {
-  expect(suggest({ ph: 6.6 }, { responses: [createResponse(1, 1.2)] })).toEqual(
-    { kind: "dilute", pump: "phDown" },
-  );
+  expect(
+    getSuggestion({ ph: 6.6 }, { responses: [createResponse(1, 1.2)] }),
+  ).toEqual({ kind: "dilute", pump: "phDown" });
 });
