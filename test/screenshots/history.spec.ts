@@ -71,6 +71,16 @@ test("longest text, loading and failure", async ({ app, page }) => {
   await app.capture("history-loading");
 });
 
+test("Fahrenheit", async ({ app, page }) => {
+  await app.open("?scenario=demo");
+  await page.getByRole("button", { name: "Settings" }).click();
+  await page.getByRole("radio", { name: "°F" }).click();
+  await page.getByRole("button", { name: "Close" }).click();
+  await openReadingDetail(page, "Tent A", "Water");
+  await showChart(page, "7 days");
+  await app.capture("history-fahrenheit");
+});
+
 test("purge after a clock jump", async ({ app, page }) => {
   await app.open("?scenario=demo");
   await page.clock.setSystemTime(Date.now() + 365 * 24 * 3_600_000);

@@ -81,6 +81,35 @@ test("read failure", async ({ app, page }) => {
   await app.capture("export-read-error");
 });
 
+test("loading", async ({ app, page }) => {
+  await app.open("?scenario=demo");
+  await openJournal(page);
+  await expect(page.getByText(/Roots are white/)).toBeVisible();
+  await app.controlSimulator(({ storage }) => {
+    storage.database.getAllAsync = () => new Promise(() => {});
+  });
+  await pressButton(page, /Roots are white/);
+  await app.capture("journal-entry-loading");
+  await pressButton(page, "Close");
+  await page.getByRole("radio", { name: "Probes" }).click();
+  await app.capture("journal-loading");
+  await pressButton(page, "Export data");
+  await app.capture("export-loading");
+});
+
+test("entry read failure", async ({ app, page }) => {
+  await app.open("?scenario=demo");
+  await openJournal(page);
+  await expect(page.getByText(/Roots are white/)).toBeVisible();
+  await app.controlSimulator(({ storage }) => {
+    storage.database.getAllAsync = () =>
+      Promise.reject(new Error("disk I/O error"));
+  });
+  await pressButton(page, /Roots are white/);
+  await expect(page.getByText("Couldn't open this entry")).toBeVisible();
+  await app.capture("journal-entry-error");
+});
+
 test("new entry", async ({ app, page }) => {
   await app.open("?scenario=demo");
   await openJournal(page);
@@ -143,4 +172,7 @@ test("running dose", async ({ app, page }) => {
   await page.getByRole("tab", { name: "Journal" }).click();
   await expect(page.getByText("Running", { exact: true })).toBeVisible();
   await app.capture("journal-running");
+  await pressButton(page, "Export data");
+  await expect(page.getByRole("radio", { name: /Readings/ })).toBeVisible();
+  await app.capture("export-stop-bar");
 });

@@ -1,9 +1,14 @@
 import { formatISO } from "date-fns/formatISO";
 import type { TFunction } from "i18next";
 import round from "lodash/round";
+import type { ActiveDose } from "@/domain/dosing/active-dose";
 import { PUMP_SENSORS } from "@/domain/dosing/dose-event";
 import type { CsvColumn } from "@/domain/export/export-service";
-import { getDoseVolumeMl, type TimelineItem } from "@/domain/journal/timeline";
+import {
+  getDoseProgress,
+  getDoseVolumeMl,
+  type TimelineItem,
+} from "@/domain/journal/timeline";
 import {
   getDisplayUnit,
   type UnitPreferences,
@@ -15,12 +20,18 @@ type Column = CsvColumn<TimelineItem>;
 export function createJournalColumns(
   units: UnitPreferences,
   t: TFunction,
+  getActiveDose: () => ActiveDose | null,
 ): Column[] {
   const cellGetters = {
     time: (item) => formatISO(item.occurredAt),
     type: (item) => describeType(item, t),
     subject: (item) => describeSubject(item, t),
-    result: (item) => describeResult(item, t),
+    result: (item) => {
+      const progress = getDoseProgress(item.id, getActiveDose());
+      return progress
+        ? t(`journal.status.${progress}`)
+        : describeResult(item, t);
+    },
     requestedSec: (item) =>
       item.source === "doses" ? item.requestedSec : null,
     actualSec: (item) => (item.source === "doses" ? item.actualSec : null),

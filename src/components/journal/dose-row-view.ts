@@ -1,19 +1,20 @@
 import { formatVolume } from "@/components/dosing/dose-text";
 import { PUMP_ICONS, PUMP_TONES } from "@/components/dosing/pump-appearance";
-import type { ActiveDose } from "@/domain/dosing/active-dose";
 import { PUMP_SENSORS } from "@/domain/dosing/dose-event";
-import { type DoseItem, getDoseVolumeMl } from "@/domain/journal/timeline";
+import {
+  type DoseItem,
+  type DoseProgress,
+  getDoseVolumeMl,
+} from "@/domain/journal/timeline";
 import type { RowFormat, RowView } from "./row-view";
 
-/** `activePhase` is set for the module's active dose, which is stored as `failed` until it ends. */
 export function createDoseRowView(
   dose: DoseItem,
-  activePhase: ActiveDose["phase"] | null,
+  progress: DoseProgress | null,
   format: RowFormat,
 ): RowView {
   const { t } = format;
-  const isInProgress = activePhase === "starting" || activePhase === "running";
-  const failure = isInProgress ? null : dose.failure;
+  const failure = progress ? null : dose.failure;
   const amount = formatAmount(dose, failure !== null, format);
   return {
     icon: PUMP_ICONS[dose.pump],
@@ -27,7 +28,7 @@ export function createDoseRowView(
       dose.kind === "reservoir"
         ? undefined
         : t(`journal.dose.kind.${dose.kind}`),
-    status: isInProgress ? activePhase : dose.result,
+    status: progress ?? dose.result,
   };
 }
 

@@ -1,4 +1,5 @@
 import type { CalibrationStatus } from "@/domain/calibration/calibration-record";
+import type { ActiveDose } from "@/domain/dosing/active-dose";
 import { type DoseEvent, getCountedSec } from "@/domain/dosing/dose-event";
 import type { EntryFields } from "./journal-entry";
 
@@ -51,6 +52,18 @@ export interface TimelineRepository {
   /** Newest first. */
   listItems(query: TimelineQuery): Promise<TimelineItem[]>;
   countItems(moduleId: string): Promise<number>;
+}
+
+export type DoseProgress = "starting" | "running";
+
+/** Null unless the dose is in progress. Such a dose is stored as `failed` until it ends. */
+export function getDoseProgress(
+  doseId: string,
+  activeDose: ActiveDose | null,
+): DoseProgress | null {
+  if (activeDose?.dose.id !== doseId) return null;
+  const { phase } = activeDose;
+  return phase === "starting" || phase === "running" ? phase : null;
 }
 
 /** Null when the pump's flow was not measured. For a failed dose it is the requested volume. */

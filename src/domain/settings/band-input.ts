@@ -16,7 +16,7 @@ import {
 import type { TargetBand } from "@/domain/readings/target-band";
 
 export type BandLimit = keyof TargetBand;
-export type BandTexts = Record<BandLimit, string>;
+type BandTexts = Record<BandLimit, string>;
 export type LimitProblem = NumberProblem | "outOfRange" | "notAboveMin";
 export type BandProblems = Partial<Record<BandLimit, LimitProblem>>;
 

@@ -1,6 +1,5 @@
 export const history = {
   title: "{{nickname}} · {{sensor}}",
-  export: "Export data",
   periodPicker: "Period",
   period: {
     "1h": { label: "1 h", name: "1 hour", span: "the last hour" },

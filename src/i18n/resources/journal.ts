@@ -1,7 +1,6 @@
 export const journal = {
   addEntry: "Add entry",
   addFirstEntry: "Write the first entry",
-  exportData: "Export data",
   filterLabel: "Show",
   filter: { all: "All", doses: "Doses", probes: "Probes", notes: "Notes" },
   today: "Today",
@@ -58,7 +57,6 @@ export const journal = {
   },
   firmware: { succeeded: "Firmware updated", attempted: "Firmware update" },
   entryTitle: {
-    note: "Note",
     topUp: "Topped up",
     reservoirChange: "Reservoir changed",
     nutrientAdjusted: "Nutrient adjusted by hand",
@@ -90,7 +88,7 @@ export const journal = {
     deleteConfirm: "Delete",
     deleteFailed: "Couldn't delete the entry. Try again.",
     openFailedTitle: "Couldn't open this entry",
-    openFailedBody: "Go back to the Journal and try again.",
+    openFailedBody: "Try again, or go back to the Journal.",
   },
   timeSheet: {
     title: "When was it?",

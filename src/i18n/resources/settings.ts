@@ -42,7 +42,6 @@ export const settings = {
     targetSummary: "{{phBand}} · {{ecBand}}",
     module: "Module",
     firmware: "Firmware",
-    exportData: "Export data",
   },
   targets: {
     title: "Targets",

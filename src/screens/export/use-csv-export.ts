@@ -3,7 +3,10 @@ import { useTranslation } from "react-i18next";
 import { createExportFileName } from "@/components/export/export-file-name";
 import { createJournalColumns } from "@/components/export/journal-columns";
 import { createReadingColumns } from "@/components/export/reading-columns";
-import { useAppServices } from "@/composition/services-context";
+import {
+  useAppServices,
+  useModuleServices,
+} from "@/composition/services-context";
 import type { ExportDataset } from "@/domain/export/export-service";
 import { useFormatters } from "@/i18n/locale-provider";
 import { useKeepAwake } from "@/screens/hooks/use-keep-awake";
@@ -27,6 +30,7 @@ export function useCsvExport(): CsvExport {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   const { exporter } = useAppServices();
+  const { dosing } = useModuleServices();
   const { hardwareId, nickname } = useSavedModule();
   const units = useSettings(({ tempUnit, nutrientUnit }) => ({
     tempUnit,
@@ -35,9 +39,13 @@ export function useCsvExport(): CsvExport {
   const columns = useMemo(
     () => ({
       readings: createReadingColumns(units, t),
-      journal: createJournalColumns(units, t),
+      journal: createJournalColumns(
+        units,
+        t,
+        () => dosing.store.getState().activeDose,
+      ),
     }),
-    [units, t],
+    [units, t, dosing],
   );
   const [state, setState] = useState<ExportState>({ status: "idle" });
   const controller = useRef<AbortController>(null);

@@ -46,7 +46,7 @@ export function ReadingDetailScreen({
           trailing={
             <IconButton
               icon="ios-share"
-              accessibilityLabel={t("history.export")}
+              accessibilityLabel={t("dataExport.title")}
               onPress={() => navigation.navigate("Export", { hardwareId })}
             />
           }

@@ -2,7 +2,12 @@ import { useQuery } from "@tanstack/react-query";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useAppServices } from "@/composition/services-context";
-import { EmptyState, LoadingState, ScreenLayout } from "@/design-system";
+import {
+  Button,
+  EmptyState,
+  LoadingState,
+  ScreenLayout,
+} from "@/design-system";
 import type { StackScreenProps } from "@/navigation/routes";
 import { StackHeader } from "@/screens/common/stack-header";
 import { useSavedModule } from "@/screens/hooks/use-saved-module";
@@ -38,7 +43,11 @@ function StoredEntryForm({
   const { t } = useTranslation();
   const { journal } = useAppServices();
   // Read once per visit: a later result must not replace the form and its typed text.
-  const { data: entry, isPending } = useQuery({
+  const {
+    data: entry,
+    isPending,
+    refetch,
+  } = useQuery({
     queryKey: ["journalEntry", entryId],
     queryFn: () => journal.findEntry(entryId),
     staleTime: Number.POSITIVE_INFINITY,
@@ -56,7 +65,9 @@ function StoredEntryForm({
           tone="error"
           title={t("journal.form.openFailedTitle")}
           body={t("journal.form.openFailedBody")}
-        />
+        >
+          <Button label={t("common.retry")} onPress={() => void refetch()} />
+        </EmptyState>
       )}
     </ScreenLayout>
   );

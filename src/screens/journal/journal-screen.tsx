@@ -35,7 +35,7 @@ export function JournalScreen(): ReactElement {
     <>
       <IconButton
         icon="ios-share"
-        accessibilityLabel={t("journal.exportData")}
+        accessibilityLabel={t("dataExport.title")}
         onPress={() => navigation.navigate("Export", { hardwareId })}
       />
       <IconButton

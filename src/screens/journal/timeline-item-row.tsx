@@ -8,7 +8,11 @@ import {
 } from "@/components/journal/record-row-views";
 import { TimelineRow } from "@/components/journal/timeline-row";
 import { useModuleServices } from "@/composition/services-context";
-import type { DoseItem, TimelineItem } from "@/domain/journal/timeline";
+import {
+  type DoseItem,
+  getDoseProgress,
+  type TimelineItem,
+} from "@/domain/journal/timeline";
 import { useFocusedStore } from "@/screens/hooks/use-focused-store";
 import { useRowFormat } from "./use-row-format";
 
@@ -61,8 +65,8 @@ export const TimelineItemRow = memo(function TimelineItemRow({
 function DoseRow({ dose }: { dose: DoseItem }): ReactElement {
   const { dosing, doseRecorder } = useModuleServices();
   const format = useRowFormat();
-  const activePhase = useFocusedStore(dosing.store, ({ activeDose }) =>
-    activeDose?.dose.id === dose.id ? activeDose.phase : null,
+  const progress = useFocusedStore(dosing.store, ({ activeDose }) =>
+    getDoseProgress(dose.id, activeDose),
   );
   // The recorder has a dose's result before the database does. Without it, a dose that has
   // just ended would show as failed until the query runs again.
@@ -71,7 +75,7 @@ function DoseRow({ dose }: { dose: DoseItem }): ReactElement {
   const latestDose = { ...dose, result, failure, actualSec };
   return (
     <TimelineRow
-      view={createDoseRowView(latestDose, activePhase, format)}
+      view={createDoseRowView(latestDose, progress, format)}
       occurredAt={dose.occurredAt}
     />
   );

@@ -59,7 +59,7 @@ export function ModuleSettingsScreen(): ReactElement {
           onPress={() => navigation.navigate("Firmware", { hardwareId })}
         />
         <ListRow
-          title={t("settings.module.exportData")}
+          title={t("dataExport.title")}
           onPress={() => navigation.navigate("Export", { hardwareId })}
         />
       </RowGroup>

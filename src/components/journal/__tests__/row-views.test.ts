@@ -1,6 +1,6 @@
 import { createSensorFormat } from "@/components/readings/sensor-format";
 import type { ActiveDose } from "@/domain/dosing/active-dose";
-import type { DoseItem } from "@/domain/journal/timeline";
+import { type DoseItem, getDoseProgress } from "@/domain/journal/timeline";
 import { getDisplayUnit } from "@/domain/readings/display-unit";
 import { createTranslator } from "@/i18n/create-translator";
 import { createFormatters } from "@/i18n/formatters";
@@ -56,7 +56,9 @@ function getDoseText(
     valueAfter: null,
     ...overrides,
   };
-  return joinRowText(createDoseRowView(dose, activePhase, format));
+  const activeDose = activePhase && { dose, phase: activePhase };
+  const progress = getDoseProgress(dose.id, activeDose);
+  return joinRowText(createDoseRowView(dose, progress, format));
 }
 
 it.each([

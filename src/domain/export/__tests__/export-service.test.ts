@@ -1,6 +1,7 @@
 import { installFakeTimers } from "@test/support/fake-timers";
 import { TimelineSeeder } from "@test/support/seed-timeline";
 import { startConnectedModule } from "@test/support/start-services";
+import range from "lodash/range";
 import { parse } from "papaparse";
 import { createJournalColumns } from "@/components/export/journal-columns";
 import { createReadingColumns } from "@/components/export/reading-columns";
@@ -13,9 +14,11 @@ installFakeTimers();
 const { t } = createTranslator();
 const METRIC_UNITS: UnitPreferences = { tempUnit: "C", nutrientUnit: "mScm" };
 const EXPORT_DURATION_MS = 50;
+const DOSE_REQUEST = { pump: "phUp", requestedSec: 5 } as const;
 
 async function startExporter(readingCount = 0) {
-  const { app, dependencies, module } = await startConnectedModule();
+  const { app, dependencies, module, services } = await startConnectedModule();
+  const { dosing } = services;
   const { database, exportFiles } = dependencies;
   const moduleId = module.hardwareId;
   await database.runAsync("DELETE FROM readings");
@@ -39,6 +42,7 @@ async function startExporter(readingCount = 0) {
   };
   return {
     database,
+    dosing,
     exportFiles,
     controller,
     request,
@@ -54,7 +58,11 @@ async function startExporter(readingCount = 0) {
       runExport(
         app.exporter.exportJournal({
           ...request,
-          columns: createJournalColumns(METRIC_UNITS, t),
+          columns: createJournalColumns(
+            METRIC_UNITS,
+            t,
+            () => dosing.store.getState().activeDose,
+          ),
         }),
       ),
   };
@@ -135,6 +143,21 @@ describe("readings", () => {
     expect(batchCountAtTimer).toBe(1);
   });
 
+  it("lets a dose start before the export ends", async () => {
+    const { exportReadings, dosing, request } = await startExporter(20_000);
+    request.onProgress.mockImplementationOnce(() =>
+      dosing.startDose(DOSE_REQUEST),
+    );
+    const phases: unknown[] = [];
+    request.onProgress.mockImplementation(() =>
+      phases.push(dosing.store.getState().activeDose?.phase),
+    );
+
+    await exportReadings();
+
+    expect(phases).toContain("running");
+  });
+
   it("deletes the file when aborted", async () => {
     const { exportReadings, exportFiles, controller, request } =
       await startExporter(1001);
@@ -189,6 +212,26 @@ describe("journal", () => {
       "Unconfirmed",
       "Unconfirmed",
     ]);
+  });
+
+  it("writes a dose in progress as running", async () => {
+    const { exportJournal, dosing } = await startExporter();
+    void dosing.startDose(DOSE_REQUEST);
+    await jest.advanceTimersByTimeAsync(1000);
+
+    expect(await exportJournal()).toMatchObject([{ Result: "Running" }]);
+  });
+
+  it("writes every item once when a dose is added between batches", async () => {
+    const { exportJournal, seeder, dosing, request } = await startExporter();
+    await seeder.insertNotes(501);
+    request.onProgress.mockImplementationOnce(() =>
+      dosing.startDose(DOSE_REQUEST),
+    );
+
+    const notes = (await exportJournal()).map((row) => row.Note);
+
+    expect(notes).toEqual(range(1, 502).map((number) => `Note ${number}`));
   });
 
   it("writes every item across batches", async () => {

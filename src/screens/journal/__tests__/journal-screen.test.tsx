@@ -130,6 +130,19 @@ describe("entries", () => {
     expect(screen.queryByText("Note 1")).toBeNull();
   });
 
+  it("opens an entry on Retry after a failed read", async () => {
+    const { dependencies } = await renderJournal(seedOneNote);
+    jest
+      .spyOn(dependencies.database, "getAllAsync")
+      .mockRejectedValueOnce(new Error("disk I/O error"));
+    await pressButton(/Note 1/);
+    expect(screen.getByText("Couldn't open this entry")).toBeVisible();
+
+    await pressButton("Retry");
+
+    expect(screen.getByLabelText("Your note")).toHaveDisplayValue("Note 1");
+  });
+
   it("moves an entry to the previous day", async () => {
     await renderJournal(seedOneNote);
     await pressButton(/Note 1/);
