@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
+import { CardTitleRow } from "@/components/calibration/card-title-row";
 import { AppText, Pill, Surface, spacing } from "@/design-system";
 import { useFormatters } from "@/i18n/locale-provider";
 
@@ -36,7 +37,7 @@ export function InstalledVersionCard({
 
   return (
     <Surface style={styles.card}>
-      <View style={styles.heading}>
+      <CardTitleRow>
         <AppText variant="label" color="textSubdued" isUppercase>
           {t("firmware.installed.label")}
         </AppText>
@@ -46,7 +47,7 @@ export function InstalledVersionCard({
             {...STATUS_PILLS[status]}
           />
         )}
-      </View>
+      </CardTitleRow>
       <AppText
         variant={version.length > MAX_LARGE_VERSION_LENGTH ? "value" : "metric"}
       >
@@ -59,14 +60,4 @@ export function InstalledVersionCard({
   );
 }
 
-const styles = StyleSheet.create({
-  card: { gap: spacing.xxs },
-  heading: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    justifyContent: "space-between",
-    gap: spacing.sm,
-    minHeight: 28,
-  },
-});
+const styles = StyleSheet.create({ card: { gap: spacing.xxs } });

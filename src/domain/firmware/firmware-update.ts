@@ -40,3 +40,8 @@ export type UpdateState =
   | { status: "idle" }
   | (VersionChange &
       (UpdateOutcome | { status: "running"; progress: UpdateProgress }));
+
+/** True while the module may run either version. */
+export function isUnconfirmed(state: UpdateState | UpdateOutcome): boolean {
+  return state.status === "failed" && state.failure === "unconfirmed";
+}

@@ -5,10 +5,11 @@ import type { FirmwareDependencies } from "@/domain/ports/firmware";
 import { isBatteryTooLow } from "./battery-rule";
 import { type FirmwareRelease, isUpgrade } from "./firmware-release";
 import type { FirmwareReleases } from "./firmware-releases";
-import type {
-  UpdateOutcome,
-  UpdateState,
-  VersionChange,
+import {
+  isUnconfirmed,
+  type UpdateOutcome,
+  type UpdateState,
+  type VersionChange,
 } from "./firmware-update";
 import { OtaSender } from "./ota-sender";
 import type { UpdateRecorder } from "./update-recorder";
@@ -50,8 +51,15 @@ export class FirmwareUpdater {
     return this.store.getState().update;
   }
 
-  loadState(): Promise<void> {
-    return this.options.recorder.loadLatestRecord();
+  async loadState(): Promise<void> {
+    const { recorder } = this.options;
+    await recorder.loadLatestRecord();
+    if (!recorder.unconfirmedRecord) return;
+    this.publishOutcome(recorder.unconfirmedRecord, {
+      status: "failed",
+      failure: "unconfirmed",
+      stage: "reconnect",
+    });
   }
 
   /**
@@ -69,8 +77,9 @@ export class FirmwareUpdater {
     this.store.setState({ isBusy: false });
   }
 
+  /** An `unconfirmed` outcome stays until the module reports its version. */
   dismissOutcome(): void {
-    if (this.store.getState().isBusy) return;
+    if (this.store.getState().isBusy || isUnconfirmed(this.update)) return;
     this.store.setState({ update: { status: "idle" } });
   }
 
@@ -150,8 +159,4 @@ export class FirmwareUpdater {
       this.publishOutcome(update, outcome);
     }
   }
-}
-
-function isUnconfirmed(state: UpdateState | UpdateOutcome): boolean {
-  return state.status === "failed" && state.failure === "unconfirmed";
 }

@@ -6,7 +6,7 @@ import type {
   VersionChange,
 } from "./firmware-update";
 
-/** Keeps one module's latest update record in step with what the module reports. */
+/** Keeps one module's latest update record consistent with what the module reports. */
 export class UpdateRecorder {
   private latest: FirmwareUpdateRecord | null = null;
 
@@ -15,6 +15,11 @@ export class UpdateRecorder {
     private readonly repository: FirmwareUpdateRepository,
     private readonly createId: () => string,
   ) {}
+
+  /** The update after which the module has not reported its version, if there is one. */
+  get unconfirmedRecord(): FirmwareUpdateRecord | null {
+    return this.latest?.result === "unconfirmed" ? this.latest : null;
+  }
 
   async loadLatestRecord(): Promise<void> {
     this.latest = await this.repository.findLatestUpdate(this.moduleId);
@@ -40,11 +45,11 @@ export class UpdateRecorder {
 
   /** Settles an `unconfirmed` record, also one from before an app restart. */
   recordReportedVersion(firmwareVersion: string): void {
-    const { latest } = this;
-    if (latest?.result !== "unconfirmed") return;
-    const isInstalled = isUpToDate(firmwareVersion, latest.toVersion);
+    const record = this.unconfirmedRecord;
+    if (!record) return;
+    const isInstalled = isUpToDate(firmwareVersion, record.toVersion);
     this.saveRecord({
-      ...latest,
+      ...record,
       result: isInstalled ? "installed" : "failed",
     });
   }

@@ -3,6 +3,7 @@ export const firmware = {
   shortcut: {
     installed: "Version {{version}}",
     available: "{{version}} available",
+    unconfirmed: "Not confirmed",
   },
   installed: {
     label: "Installed",
@@ -48,7 +49,7 @@ export const firmware = {
     minutesLeft: "About {{count}} min left",
     starting: "Starting…",
     verifying: "A moment…",
-    restarting: "Up to a minute left",
+    restarting: "Up to 1 min left",
     warning: "Stay close to the module and keep your phone awake.",
   },
   stage: {

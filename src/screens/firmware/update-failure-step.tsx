@@ -10,9 +10,10 @@ import {
   ScreenLayout,
 } from "@/design-system";
 import { MIN_BATTERY_PERCENT } from "@/domain/firmware/battery-rule";
-import type {
-  UpdateBlocker,
-  UpdateOutcome,
+import {
+  isUnconfirmed,
+  type UpdateBlocker,
+  type UpdateOutcome,
 } from "@/domain/firmware/firmware-update";
 import { StackHeader } from "@/screens/common/stack-header";
 import { useSavedModule } from "@/screens/hooks/use-saved-module";
@@ -30,17 +31,16 @@ export function UpdateFailureStep({
   const { t } = useTranslation();
   const { firmwareUpdater } = useModuleServices();
   const { nickname, firmwareVersion } = useSavedModule();
-  const isUnconfirmed =
-    outcome.status === "failed" && outcome.failure === "unconfirmed";
+  const isVersionUnknown = isUnconfirmed(outcome);
   useEffect(() => {
     if (!isRetrying) playHaptic("error");
   }, [isRetrying]);
 
   const versionNotice = (
     <Notice
-      icon={isUnconfirmed ? "help-outline" : "memory"}
+      icon={isVersionUnknown ? "help-outline" : "memory"}
       title={
-        isUnconfirmed
+        isVersionUnknown
           ? t("firmware.moduleVersion.unknown")
           : t("firmware.moduleVersion.known", { version: firmwareVersion })
       }
@@ -68,7 +68,7 @@ export function UpdateFailureStep({
       ) : (
         <>
           <Notice
-            tone={isUnconfirmed ? "warning" : "error"}
+            tone={isVersionUnknown ? "warning" : "error"}
             icon="error-outline"
             title={t(`firmware.failure.${outcome.failure}.title`)}
             body={t(`firmware.failure.${outcome.failure}.body`)}

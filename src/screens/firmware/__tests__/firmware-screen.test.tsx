@@ -114,3 +114,14 @@ it("downloads while the module is disconnected", async () => {
   expect(screen.getByText(/^Downloaded/)).toBeOnTheScreen();
   expect(screen.getByText("Go to the module to install it.")).toBeOnTheScreen();
 });
+
+it("claims no version on the Dashboard after an update that is not confirmed", async () => {
+  const { module } = await renderFirmware();
+  module.reboot = () => module.setPowerState("off");
+  await pressButton("Update");
+  await advanceTimers(UPDATE_DURATION_MS + 60_000);
+  await pressButton("Back");
+  expect(
+    screen.getByRole("button", { name: "Firmware, Not confirmed" }),
+  ).toBeOnTheScreen();
+});
