@@ -1,5 +1,6 @@
 import type { Page } from "@playwright/test";
 import type { PreviewPage } from "../e2e/support/preview-page";
+import { openReadingDetail } from "../e2e/support/reading-detail";
 import { expect, test } from "./support/fixtures";
 
 const SETTLING_DURATION_MS = 16_000;
@@ -123,4 +124,79 @@ test("first EC calibration, with the pH probe due", async ({ app, page }) => {
   await pressButton(page, "Close");
   await pressButton(page, "Back");
   await app.capture("dashboard-probe-out");
+});
+
+test("probe health on Reading detail, and a probe error", async ({
+  app,
+  page,
+}) => {
+  await app.open("?scenario=demo");
+  await openReadingDetail(page, "Tent A", "pH");
+  await page.getByText("Probe is healthy").scrollIntoViewIfNeeded();
+  await app.capture("probe-health-row");
+  await app.controlSimulator(({ modules }) =>
+    modules[0].setReadingFrame('{"ph":null,"ec":1.84,"t":21.4}'),
+  );
+  await page.getByText("Check the probe").scrollIntoViewIfNeeded();
+  await app.capture("probe-health-row-error");
+  await pressButton(page, /^Check the probe/);
+  await app.capture("calibrate-probe-error");
+});
+
+test("the longest nickname, other units, and details from the Journal", async ({
+  app,
+  page,
+}) => {
+  await app.open("?scenario=demo");
+  await app.controlSimulator((simulator) =>
+    simulator.restartApp(async () => {
+      const { database, settingsStorage } = simulator.storage;
+      await settingsStorage.setItem("settings.tempUnit", '"F"');
+      await settingsStorage.setItem("settings.nutrientUnit", '"ppm700"');
+      await database.execAsync(
+        "UPDATE modules SET nickname = 'Greenhouse north wall, bench two' WHERE nickname = 'Tent A'",
+      );
+    }),
+  );
+  await page.getByText("Greenhouse north wall, bench two").click();
+  await pressButton(page, /^Calibrate,/);
+  await pressButton(page, "Calibrate EC");
+  await pressButton(page, "Start");
+  await pressButton(page, "The probe is in the cup");
+  await app.advanceTime(SETTLING_DURATION_MS);
+  await app.capture("calibration-longest");
+  await pressButton(page, "Close");
+  await pressButton(page, "Probe is back in the reservoir");
+  await pressButton(page, "Back");
+
+  // The running app has not loaded this row, so its detail is not found.
+  await app.controlSimulator(({ storage, modules }) =>
+    storage.database.execAsync(
+      `INSERT INTO calibrations (id, module_id, probe, mode, points_json, completed_at, status)
+       VALUES ('missing', '${modules[0].hardwareId}', 'ph', 'multi', '[]', ${Date.now()}, 'unconfirmed')`,
+    ),
+  );
+  await page.getByRole("tab", { name: "Journal" }).click();
+  await page.getByRole("radio", { name: "Probes" }).click();
+  await page.getByText("EC calibrated").first().click();
+  await app.capture("calibration-detail-longest");
+  await pressButton(page, "Back");
+  await page.getByText("Unconfirmed").click();
+  await expect(page.getByText("Calibration not found")).toBeVisible();
+  await app.capture("calibration-not-found");
+  await pressButton(page, "Back");
+});
+
+test("a running pump", async ({ app, page }) => {
+  await openCalibrate(app);
+  await app.controlSimulator(({ modules: [module] }) => {
+    module.pumps.executeDose({ cmd: "dose", id: "a1", pump: "phUp", sec: 60 });
+    module.dropLink();
+  });
+  await expect(page.getByText(/once that has finished/)).toBeVisible();
+  await app.capture("calibrate-pump-busy");
+  await pressButton(page, "Back");
+  await pressButton(page, /^Firmware,/);
+  await expect(page.getByText(/The update has to wait/)).toBeVisible();
+  await app.capture("firmware-pump-busy");
 });

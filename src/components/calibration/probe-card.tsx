@@ -1,7 +1,14 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
-import { AppText, Button, IconTile, Surface, spacing } from "@/design-system";
+import {
+  AppText,
+  Button,
+  IconTile,
+  Pill,
+  Surface,
+  spacing,
+} from "@/design-system";
 import type { ProbeSummary } from "@/domain/calibration/probe-summary";
 import { useFormatters } from "@/i18n/locale-provider";
 import { CardTitleRow } from "./card-title-row";
@@ -13,12 +20,14 @@ import {
 
 type ProbeCardProps = {
   summary: ProbeSummary;
+  hasProbeError: boolean;
   disabled: boolean;
   onCalibrate: () => void;
 };
 
 export function ProbeCard({
   summary,
+  hasProbeError,
   disabled,
   onCalibrate,
 }: ProbeCardProps): ReactElement {
@@ -34,7 +43,15 @@ export function ProbeCard({
             <AppText role="heading" variant="cardTitle">
               {t("calibration.probeName", { probe })}
             </AppText>
-            {summary.grade && <GradePill grade={summary.grade} />}
+            {hasProbeError ? (
+              <Pill
+                icon="error-outline"
+                tone="error"
+                label={t("readings.probeError")}
+              />
+            ) : (
+              summary.grade && <GradePill grade={summary.grade} />
+            )}
           </CardTitleRow>
           <AppText
             variant="detail"
@@ -44,6 +61,11 @@ export function ProbeCard({
           </AppText>
         </View>
       </View>
+      {hasProbeError && (
+        <AppText variant="caption">
+          {t(`readings.probeErrorHelp.${summary.probe}`)}
+        </AppText>
+      )}
       <Button
         label={t("calibration.wizardTitle", { probe })}
         disabled={disabled}

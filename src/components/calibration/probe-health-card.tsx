@@ -1,6 +1,7 @@
+import compact from "lodash/compact";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import {
   AppText,
   LinearProgress,
@@ -44,15 +45,13 @@ export function ProbeHealthCard({
   const previousPercent =
     previousHealth?.basis === basis ? previousHealth.slopePercent : null;
   const slopeKey = basis === "baseline" ? "slopeOfBaseline" : "slopeOfIdeal";
-  const measurements = [
+  const facts = compact([
     slopePercent !== null &&
       t(`calibration.health.${slopeKey}`, {
         percent: formatPercent(slopePercent),
       }),
     offsetMv !== null &&
       t("calibration.health.offset", { voltage: formatVoltage(offsetMv) }),
-  ];
-  const timeline = [
     previousPercent !== null &&
       t("calibration.health.lastTime", {
         percent: formatPercent(previousPercent),
@@ -61,8 +60,8 @@ export function ProbeHealthCard({
       t("calibration.health.nextDue", {
         day: formatDay(getDueTime(record), Date.now()),
       }),
-  ];
-  const notes = [
+  ]);
+  const notes = compact([
     grade && grade !== "good" && t(`calibration.health.advice.${grade}`),
     basis !== "idealElectrode" &&
       basis !== "baseline" &&
@@ -70,12 +69,7 @@ export function ProbeHealthCard({
     basis === "idealElectrode" &&
       record.tempC === null &&
       t("calibration.health.assumedTemperature"),
-  ];
-  const noteText = joinParts(notes, " ");
-  const detailText = joinParts(
-    [joinParts(measurements, " · "), joinParts(timeline, " · ")],
-    "\n",
-  );
+  ]);
 
   return (
     <Surface style={styles.card}>
@@ -94,21 +88,28 @@ export function ProbeHealthCard({
           accessibilityLabel={t("calibration.result.slope")}
         />
       )}
-      {detailText !== "" && (
-        <AppText variant="detail" color="textSubdued">
-          {detailText}
-        </AppText>
+      {facts.length > 0 && (
+        <View style={styles.facts}>
+          {facts.map((fact) => (
+            <AppText key={fact} variant="detail" color="textSubdued">
+              {fact}
+            </AppText>
+          ))}
+        </View>
       )}
-      {noteText !== "" && <AppText variant="caption">{noteText}</AppText>}
+      {notes.length > 0 && (
+        <AppText variant="caption">{notes.join(" ")}</AppText>
+      )}
     </Surface>
   );
 }
 
-function joinParts(
-  parts: (string | false | null)[],
-  separator: string,
-): string {
-  return parts.filter(Boolean).join(separator);
-}
-
-const styles = StyleSheet.create({ card: { gap: spacing.gap } });
+const styles = StyleSheet.create({
+  card: { gap: spacing.gap },
+  facts: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    columnGap: spacing.gutter,
+    rowGap: spacing.xxs,
+  },
+});

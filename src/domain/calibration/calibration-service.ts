@@ -1,5 +1,4 @@
 import { createStore } from "zustand/vanilla";
-import { ignoreReportedFailure } from "@/domain/common/storage-failure";
 import type { ModuleLink } from "@/domain/link/module-link";
 import type {
   BlockReason,
@@ -15,6 +14,7 @@ import {
   type Probe,
 } from "./calibration-record";
 import { CalibrationSession } from "./calibration-session";
+import { CalibrationWriter } from "./calibration-writer";
 import { assessProbeHealth } from "./probe-health";
 
 type CalibrationState = {
@@ -46,13 +46,14 @@ export class CalibrationService {
     records: [],
     session: null,
   }));
+  private readonly writer: CalibrationWriter;
   private readonly removeStateListener;
   private isCalibrating = false;
   private isStartAbandoned = false;
   private isCancelPending = false;
-  private lastWrite: Promise<void> = Promise.resolve();
 
   constructor(private readonly options: CalibrationServiceOptions) {
+    this.writer = new CalibrationWriter(options.moduleId, options.repository);
     this.removeStateListener = options.link.onState((state) => {
       if (state === "connected") void this.sendPendingCancel();
     });
@@ -115,6 +116,7 @@ export class CalibrationService {
 
   dispose(): void {
     this.isStartAbandoned = true;
+    this.writer.dispose();
     this.removeStateListener();
     this.store.getState().session?.dispose();
   }
@@ -184,12 +186,11 @@ export class CalibrationService {
   }
 
   private saveFlags(): Promise<void> {
-    const { moduleId, repository, liveReadings } = this.options;
-    const flags = {
-      isOutOfReservoir: liveReadings.store.getState().excludedSensors,
+    const { excludedSensors } = this.options.liveReadings.store.getState();
+    return this.writer.saveFlags({
+      isOutOfReservoir: excludedSensors,
       isCancelPending: this.isCancelPending,
-    };
-    return this.enqueueWrite(() => repository.saveFlags(moduleId, flags));
+    });
   }
 
   private saveRecord(record: CalibrationRecord): Promise<void> {
@@ -197,14 +198,6 @@ export class CalibrationService {
       record.status === "ok"
         ? assessProbeHealth(record, this.store.getState().records)
         : null;
-    return this.enqueueWrite(() =>
-      this.options.repository.saveRecord(record, health?.slopePercent ?? null),
-    );
-  }
-
-  /** Serializes writes, so that an earlier status cannot overwrite a later one. */
-  private enqueueWrite(write: () => Promise<void>): Promise<void> {
-    this.lastWrite = this.lastWrite.then(write).catch(ignoreReportedFailure);
-    return this.lastWrite;
+    return this.writer.saveRecord(record, health?.slopePercent ?? null);
   }
 }

@@ -33,6 +33,8 @@ export type CaptureOutcome =
   | { status: "refused"; problem: PointProblem }
   | CommandFailure;
 
+type InterruptionStatus = "failed" | "cancelled";
+
 type SessionOptions = {
   link: ModuleLink;
   liveReadings: LiveReadings;
@@ -48,8 +50,8 @@ export class CalibrationSession {
   readonly store;
   readonly monitor: SettlingMonitor;
   private readonly removeStateListener;
-  /** The grower left, or the link dropped, while a commit was in flight. */
-  private isInterrupted = false;
+  /** Set when the grower leaves, or the link drops, while a commit is in flight. */
+  private interruptionStatus: InterruptionStatus | null = null;
 
   constructor(private readonly options: SessionOptions) {
     const { link, liveReadings, solutions, record } = options;
@@ -127,16 +129,18 @@ export class CalibrationSession {
   async commitCalibration(): Promise<void> {
     if (this.state.phase !== "reviewing") return;
     await this.advancePhase("committing", { status: "unconfirmed" });
-    const outcome = this.isInterrupted
-      ? ({ status: "notSent" } as const)
-      : await this.options.link.sendCommand({ cmd: "cal_commit" });
+    if (this.interruptionStatus) {
+      this.endSession({ status: this.interruptionStatus });
+      return;
+    }
+    const outcome = await this.options.link.sendCommand({ cmd: "cal_commit" });
     this.store.setState({ isCommitRejected: outcome.status === "rejected" });
 
     if (outcome.status === "acknowledged") {
       this.endSession({ status: "ok", ...parseCommitResult(outcome.ack) });
     } else if (outcome.status === "timeout") {
       this.endSession({ status: "unconfirmed" });
-    } else if (outcome.status === "rejected" && !this.isInterrupted) {
+    } else if (outcome.status === "rejected" && !this.interruptionStatus) {
       await this.advancePhase("reviewing", { status: "failed" });
     } else {
       this.endSession({ status: "failed" });
@@ -147,15 +151,15 @@ export class CalibrationSession {
     this.interruptSession(this.state.isCommitRejected ? "failed" : "cancelled");
   }
 
-  /** Stores nothing more, like a killed app. */
+  /** Ends the session without a final status. */
   dispose(): void {
     this.stopListening();
     this.store.setState({ phase: "ended" });
   }
 
   /** A commit in flight cannot be withdrawn, so its outcome decides the status. */
-  private interruptSession(status: "failed" | "cancelled"): void {
-    if (this.state.phase === "committing") this.isInterrupted = true;
+  private interruptSession(status: InterruptionStatus): void {
+    if (this.state.phase === "committing") this.interruptionStatus = status;
     else this.endSession({ status });
   }
 

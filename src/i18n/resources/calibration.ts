@@ -25,6 +25,7 @@ export const calibration = {
     calibrated: "Calibrated {{age}}",
     due: "Due · last {{age}}",
     unconfirmed: "Last calibration not confirmed",
+    probeError: "Check the probe",
     ungraded: "Calibration",
     good: "Probe is healthy",
     clean: "Clean the probe",
@@ -35,7 +36,8 @@ export const calibration = {
     showOlder: "Show older",
     footnote:
       "Probes drift. Calibrate each one every 30 days, and after cleaning or replacing it.",
-    blocked: "You can calibrate once the module is connected and free.",
+    notConnected: "You can calibrate once the module is connected.",
+    occupied: "You can calibrate once that has finished.",
   },
   probeReturn: {
     title: "The {{probe}} probe is out of the reservoir",
@@ -159,7 +161,7 @@ export const calibration = {
       title: "Module did not respond",
       body: "There is no way to tell which calibration it now uses. Retry from the first point before you trust this probe.",
     },
-    startAgain: "Start again",
+    startAgain: "Capture the points again",
     slope: "Slope",
     offset: "Offset",
     slopeValue: { ph: "{{value}} mV/pH", ec: "{{value}} mV per mS/cm" },

@@ -16,6 +16,7 @@ import {
   useCalibrationHistory,
   useProbeSummary,
 } from "./use-calibration-history";
+import { useHasProbeError } from "./use-has-probe-error";
 
 export function CalibrateScreen({
   navigation,
@@ -24,6 +25,10 @@ export function CalibrateScreen({
   const { hardwareId, nickname } = useSavedModule();
   const history = useCalibrationHistory();
   const summaries = [useProbeSummary("ph"), useProbeSummary("ec")];
+  const probeErrors = {
+    ph: useHasProbeError("ph"),
+    ec: useHasProbeError("ec"),
+  };
   const isBlocked = useStartBlockReason() !== null;
 
   return (
@@ -38,6 +43,7 @@ export function CalibrateScreen({
         <ProbeCard
           key={summary.probe}
           summary={summary}
+          hasProbeError={probeErrors[summary.probe]}
           disabled={isBlocked}
           onCalibrate={() =>
             navigation.navigate("CalibrationWizard", {

@@ -12,6 +12,7 @@ import type { Probe } from "@/domain/calibration/calibration-record";
 import type { ProbeSummary } from "@/domain/calibration/probe-summary";
 import { useFormatters } from "@/i18n/locale-provider";
 import { useProbeSummary } from "./use-calibration-history";
+import { useHasProbeError } from "./use-has-probe-error";
 
 export function ProbeHealthRow({ probe }: { probe: Probe }): ReactElement {
   const { t } = useTranslation();
@@ -19,11 +20,13 @@ export function ProbeHealthRow({ probe }: { probe: Probe }): ReactElement {
   const navigation = useNavigation();
   const { hardwareId } = useModuleServices();
   const summary = useProbeSummary(probe);
+  const hasProbeError = useHasProbeError(probe);
+  const titleKey = hasProbeError ? "probeError" : (summary.grade ?? "ungraded");
   return (
     <ListRow
       icon="science"
-      iconTone={getSummaryTone(summary)}
-      title={t(`calibration.summary.${summary.grade ?? "ungraded"}`)}
+      iconTone={hasProbeError ? "error" : getSummaryTone(summary)}
+      title={t(`calibration.summary.${titleKey}`)}
       detail={describeLastCalibration(summary, t, formatters)}
       onPress={() => navigation.navigate("Calibrate", { hardwareId })}
     />

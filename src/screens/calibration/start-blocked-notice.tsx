@@ -21,15 +21,16 @@ export function StartBlockedNotice(): ReactElement | null {
   const state = useConnectionState();
   if (!reason) return null;
   if (state === "disconnected") return <ReconnectPrompt />;
+  const isOccupied = reason !== "notConnected";
   return (
     <Notice
       icon="hourglass-empty"
       title={
-        reason === "notConnected"
-          ? t(`connection.state.${state}`)
-          : t(`connection.blocked.${reason}`)
+        isOccupied
+          ? t(`connection.blocked.${reason}`)
+          : t(`connection.state.${state}`)
       }
-      body={t("calibration.overview.blocked")}
+      body={t(`calibration.overview.${isOccupied ? "occupied" : reason}`)}
     />
   );
 }

@@ -66,16 +66,18 @@ export function FailureStep({
         {...(isShortWindow ? null : STATUS_APPEARANCES[status])}
         title={t(`calibration.result.${cause}.title`)}
         body={t(`calibration.result.${cause}.body`)}
-      />
+      >
+        {canRecommit && (
+          <Button
+            label={t("calibration.result.startAgain")}
+            variant="surface"
+            size="compact"
+            disabled={isCommitting}
+            onPress={restartCalibration}
+          />
+        )}
+      </EmptyState>
       <StartBlockedNotice />
-      {canRecommit && (
-        <Button
-          label={t("calibration.result.startAgain")}
-          variant="surface"
-          disabled={isCommitting}
-          onPress={restartCalibration}
-        />
-      )}
     </WizardLayout>
   );
 }
