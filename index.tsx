@@ -8,6 +8,7 @@ import { App } from "@/app";
 import type { AppDependencies } from "@/domain/ports/app-dependencies";
 import { createBluetoothPermissions } from "@/infrastructure/ble/bluetooth-permissions";
 import { PlxBleCentral } from "@/infrastructure/ble/plx-ble-central";
+import { cacheSuccess } from "@/infrastructure/device/cache-success";
 import { nativeAppState } from "@/infrastructure/device/native-app-state";
 import { nativeExportFiles } from "@/infrastructure/device/native-export-files";
 import { nativeKeepAwake } from "@/infrastructure/device/native-keep-awake";
@@ -23,7 +24,8 @@ const dependencies: AppDependencies = {
   systemSettings: nativeSystemSettings,
   appState: nativeAppState,
   keepAwake: nativeKeepAwake,
-  openDatabase: () => openDatabaseAsync("tankside.db"),
+  // On Android, collecting one handle closes the native database for every other handle.
+  openDatabase: cacheSuccess(() => openDatabaseAsync("tankside.db")),
   settingsStorage: AsyncStorage,
   exportFiles: nativeExportFiles,
   createId: randomUUID,

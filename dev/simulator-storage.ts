@@ -2,6 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { FaultInjectingDatabase } from "@test/fakes/fault-injecting-database";
 import { openDatabaseAsync } from "expo-sqlite";
 import type { Database, SettingsStorage } from "@/domain/ports/storage";
+import { cacheSuccess } from "@/infrastructure/device/cache-success";
 
 // A development build runs both entry points, so these names keep their data apart.
 const DATABASE_NAME = "tankside-simulator.db";
@@ -9,16 +10,11 @@ const KEY_PREFIX = "simulator.";
 
 /** Real SQLite and AsyncStorage, with faults that can be switched on. */
 export class SimulatorStorage {
-  private connection: Promise<Database> | null = null;
   private eraseCount = 0;
 
-  readonly database = new FaultInjectingDatabase(() => {
-    this.connection ??= openDatabaseAsync(DATABASE_NAME).catch((error) => {
-      this.connection = null;
-      throw error;
-    });
-    return this.connection;
-  });
+  readonly database = new FaultInjectingDatabase(
+    cacheSuccess(() => openDatabaseAsync(DATABASE_NAME)),
+  );
 
   /**
    * The `openDatabase` port. After `eraseData`, calls on an earlier handle never

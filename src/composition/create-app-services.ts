@@ -47,6 +47,10 @@ export async function createAppServices(
   const { bleCentral, permissions } = dependencies;
   const tableChanges = new Emitter<TableChange>();
   const bluetooth = new BluetoothMonitor(bleCentral, permissions);
+  const savedModules = new SavedModules(
+    moduleRepository,
+    storedModules.map(({ module }) => module),
+  );
   const core: AppCore = {
     dependencies,
     repositoryContext: {
@@ -57,12 +61,9 @@ export async function createAppServices(
     storageStatus,
     settings,
     bluetooth,
-    connections: new ModuleConnections(dependencies, bluetooth),
+    connections: new ModuleConnections(dependencies, bluetooth, savedModules),
     moduleRepository,
-    savedModules: new SavedModules(
-      moduleRepository,
-      storedModules.map(({ module }) => module),
-    ),
+    savedModules,
   };
   const features = createAppFeatures(core);
   const app = { ...core, ...features };

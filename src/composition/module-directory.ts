@@ -35,7 +35,6 @@ export class ModuleDirectory {
     const stored = { module, lastReading: null };
     const services = createModuleServices(this.app, stored, link);
     this.servicesById.set(module.hardwareId, services);
-    this.app.connections.markLinkSaved(link);
     this.app.savedModules.appendModule(module);
     await services.loadState().catch(this.onLoadFailure);
     // The link's last `info` dates from before the grower typed a nickname.

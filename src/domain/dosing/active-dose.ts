@@ -47,12 +47,17 @@ export function getUnfinishedProgress(
   };
 }
 
-/** Counts from the earliest possible start, so that a slow ack cannot understate the dose. */
+/** Takes the longer time of both clocks, so that neither a slow ack nor sleep understates the dose. */
 export function getStoppedProgress(
   active: ActiveDose,
   nowMs: number,
+  wallClockMs: number,
 ): DoseProgress {
-  const elapsedSec = Math.round((nowMs - active.startedAtMs) / MS_PER_SECOND);
+  const elapsedMs = Math.max(
+    nowMs - active.startedAtMs,
+    wallClockMs - active.dose.startedAt,
+  );
+  const elapsedSec = Math.round(elapsedMs / MS_PER_SECOND);
   const actualSec = clamp(elapsedSec, 1, active.dose.requestedSec);
   return { result: "stopped", failure: null, actualSec };
 }
@@ -103,4 +108,16 @@ export function correctCountdown(
 
 export function isOverrun(active: ActiveDose, requestedAtMs: number): boolean {
   return requestedAtMs - active.endsAtMs >= OVERRUN_AFTER_MS;
+}
+
+/** For a dose that `info` shows and that has no countdown, so only the wall clock can time it. */
+export function shouldPumpBeOff(
+  dose: DoseEvent,
+  report: PumpReport,
+  wallClockMs: number,
+): boolean {
+  if (dose.result !== "failed" || dose.failure === "stopNotConfirmed")
+    return true;
+  const endedAt = dose.startedAt + dose.requestedSec * MS_PER_SECOND;
+  return report.remainingSec <= 0 && wallClockMs - endedAt >= OVERRUN_AFTER_MS;
 }

@@ -121,15 +121,19 @@ export class DosingService {
     this.store.setState({ isStopping: true });
     const outcome = await sending;
     const stoppedAtMs = performance.now();
+    const stoppedAt = Date.now();
     await this.pendingStart;
     const active = tracker.activeDose;
     // The entry is gone if the dose was refused or never sent.
     const dose =
       doseAtTap && this.options.recorder.findDose(doseAtTap.commandId);
     if (outcome.status !== "acknowledged") {
-      if (dose) tracker.raiseAlert(dose);
+      if (dose) tracker.raiseAlert(dose, true);
     } else if (active?.phase === "running") {
-      tracker.finishDose(active, getStoppedProgress(active, stoppedAtMs));
+      tracker.finishDose(
+        active,
+        getStoppedProgress(active, stoppedAtMs, stoppedAt),
+      );
     } else {
       tracker.setActiveDose(null);
     }

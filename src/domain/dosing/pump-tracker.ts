@@ -14,6 +14,7 @@ import {
   getReportedTiming,
   getUnfinishedProgress,
   isOverrun,
+  shouldPumpBeOff,
 } from "./active-dose";
 import { createExternalDose } from "./create-dose";
 import type { DoseEvent, DoseProgress, Pump } from "./dose-event";
@@ -55,6 +56,9 @@ export class PumpTracker {
   /** An `info` requested before this sequence number says nothing about the pump. */
   private commandSequence = 0;
   private endPollTimeoutCount = 0;
+  /** True from a pump command until `info` shows how it ended, even after its dose is given up. */
+  private isInfoNeeded = false;
+  private canResendStop = false;
   private pollTimer: TimerHandle | undefined;
   private isDisposed = false;
 
@@ -83,6 +87,7 @@ export class PumpTracker {
   /** Sends `dose` or `stop`, and outdates every earlier `info` request. */
   sendPumpCommand(command: Command, id?: string): Promise<CommandOutcome> {
     this.commandSequence = this.link.nextSequence;
+    this.isInfoNeeded = true;
     return this.link.sendCommand(command, id);
   }
 
@@ -107,8 +112,10 @@ export class PumpTracker {
       }
       this.finishDose(active, getEndedProgress(active, nowMs, Date.now()));
     }
+    this.isInfoNeeded = false;
     if (info.pump) this.adoptReportedDose(info.pump, requestedAtMs);
     else this.confirmPumpOff();
+    this.schedulePoll();
   }
 
   private adoptReportedDose(report: PumpReport, requestedAtMs: number): void {
@@ -118,12 +125,13 @@ export class PumpTracker {
       dose = createExternalDose(createId(), moduleId, report);
       this.recorder.insertDose(dose).catch(ignoreReportedFailure);
     }
-    const shouldBeOff =
-      dose.result !== "failed" || dose.failure === "stopNotConfirmed";
-    if (!shouldBeOff) {
+    if (!shouldPumpBeOff(dose, report, Date.now())) {
       this.applyReportedTiming(dose, report, requestedAtMs);
     } else if (!this.isAlertBlocking) {
       this.raiseAlert(dose);
+    } else if (this.canResendStop) {
+      this.canResendStop = false;
+      void this.sendPumpCommand({ cmd: "stop" });
     }
   }
 
@@ -156,6 +164,8 @@ export class PumpTracker {
 
   handleLinkChange(): void {
     const active = this.activeDose;
+    // A `stop` from before this connection may never have arrived.
+    if (this.link.isConnected) this.canResendStop = true;
     if (this.link.isConnected || active?.phase !== "running") return;
     const progress = getUnfinishedProgress(active, performance.now());
     const dose = this.recorder.updateProgress(active.dose, progress);
@@ -164,6 +174,7 @@ export class PumpTracker {
 
   trackRunningDose(dose: DoseEvent, timing: DoseTiming): void {
     const active: ActiveDose = { ...timing, dose, phase: "running" };
+    this.isInfoNeeded = true;
     const progress = getUnfinishedProgress(active, performance.now());
     const isStored =
       progress.failure === dose.failure &&
@@ -185,7 +196,9 @@ export class PumpTracker {
     this.setActiveDose(null);
   }
 
-  raiseAlert(dose: DoseEvent): void {
+  /** Sends `stop`. Unless that is the resend already, one more follows if `info` still shows the pump. */
+  raiseAlert(dose: DoseEvent, isStopResend = false): void {
+    this.canResendStop = !isStopResend;
     void this.sendPumpCommand({ cmd: "stop" });
     this.recorder.updateProgress(dose, {
       result: "failed",
@@ -207,8 +220,11 @@ export class PumpTracker {
   /** Polls fall on whole seconds before and after the dose's end. */
   private schedulePoll(): void {
     clearTimeout(this.pollTimer);
-    if (this.isDisposed || !this.mayBeRunning) return;
-    const untilEndMs = (this.activeDose?.endsAtMs ?? 0) - performance.now();
+    const isPollNeeded =
+      this.mayBeRunning || (this.isInfoNeeded && this.link.isConnected);
+    if (this.isDisposed || !isPollNeeded) return;
+    const nowMs = performance.now();
+    const untilEndMs = (this.activeDose?.endsAtMs ?? nowMs) - nowMs;
     const offsetMs = Math.ceil(untilEndMs) % POLL_INTERVAL_MS;
     const delayMs = offsetMs > 0 ? offsetMs : offsetMs + POLL_INTERVAL_MS;
     this.pollTimer = setTimeout(() => this.pollPump(), delayMs);

@@ -46,7 +46,7 @@ export type ModuleLinkOptions = {
   createId: () => string;
   /** Awaited before each connection attempt. */
   checkBluetooth: () => Promise<BluetoothProblem | null>;
-  bleDeviceId: string;
+  bleDeviceId: string | null;
   /** Null while pairing: the first `info` then fixes it. */
   hardwareId: string | null;
 };
@@ -57,6 +57,7 @@ export class ModuleLink {
     state: "idle",
     failure: null,
   }));
+  hardwareId: string | null;
   latestInfo: InfoReply | null = null;
 
   private readonly frames = new Emitter<FrameEvent>();
@@ -69,8 +70,7 @@ export class ModuleLink {
   readonly onInfo = this.infoReplies.addListener;
 
   private readonly reconnectSchedule = new ReconnectSchedule();
-  private bleDeviceId: string;
-  private hardwareId: string | null;
+  private bleDeviceId: string | null;
   private session: GattSession | null = null;
   private attempt: Promise<boolean> | null = null;
   private sequence = 0;
@@ -147,10 +147,10 @@ export class ModuleLink {
   }
 
   /** Abandons an attempt on the previous id. */
-  setBleDeviceId(bleDeviceId: string): void {
+  setBleDeviceId(bleDeviceId: string | null): void {
     if (bleDeviceId === this.bleDeviceId) return;
     this.bleDeviceId = bleDeviceId;
-    void this.disconnectModule();
+    void this.disconnectModule(this.store.getState().failure);
   }
 
   /** While true, a dropped link goes straight to `disconnected`, with no retries. */
@@ -225,6 +225,7 @@ export class ModuleLink {
   ): Promise<InfoReply | ConnectionFailure> {
     const problem = await this.options.checkBluetooth();
     if (problem || session.isClosed) return problem ?? "unreachable";
+    if (this.bleDeviceId === null) return "unknownDevice";
     const failure = await session.openSession(
       this.bleDeviceId,
       this.needsGattRefresh,

@@ -3,6 +3,7 @@ import type { RemoveListener } from "@/domain/common/emitter";
 import type { BluetoothProblem } from "@/domain/link/connection-status";
 import { ModuleLink } from "@/domain/link/module-link";
 import type { AppDependencies } from "@/domain/ports/app-dependencies";
+import type { SavedModules } from "./saved-modules";
 
 type ConnectionDependencies = Pick<
   AppDependencies,
@@ -11,14 +12,14 @@ type ConnectionDependencies = Pick<
 
 /** Holds every link, and keeps them in step with the app state and the phone's Bluetooth. */
 export class ModuleConnections {
-  /** A link maps to whether it connects by itself, which a saved module's link does. */
-  private readonly links = new Map<ModuleLink, { isSaved: boolean }>();
+  private readonly links = new Set<ModuleLink>();
   private readonly removeListeners: RemoveListener[];
   private isStarted = false;
 
   constructor(
     private readonly dependencies: ConnectionDependencies,
     private readonly bluetooth: BluetoothMonitor,
+    private readonly savedModules: SavedModules,
   ) {
     this.removeListeners = [
       dependencies.appState.subscribe((isForeground) =>
@@ -32,7 +33,7 @@ export class ModuleConnections {
 
   /** The link does not connect before `waitForStoredState()` has resolved. */
   createLink(
-    target: { bleDeviceId: string; hardwareId: string | null },
+    target: { bleDeviceId: string | null; hardwareId: string | null },
     waitForStoredState?: () => Promise<void>,
   ): ModuleLink {
     const link = new ModuleLink({
@@ -45,12 +46,8 @@ export class ModuleConnections {
         return this.bluetooth.checkBluetooth();
       },
     });
-    this.links.set(link, { isSaved: target.hardwareId !== null });
+    this.links.add(link);
     return link;
-  }
-
-  markLinkSaved(link: ModuleLink): void {
-    this.links.set(link, { isSaved: true });
   }
 
   async removeLink(link: ModuleLink): Promise<void> {
@@ -62,19 +59,26 @@ export class ModuleConnections {
   async connectSavedModules(): Promise<void> {
     this.isStarted = true;
     const problem = await this.bluetooth.checkBluetooth();
-    for (const [link, { isSaved }] of this.links) {
-      if (problem) void link.disconnectModule(problem);
-      else if (isSaved) void link.connectModule();
+    // Android connects to one module at a time, and the one seen last is the likeliest in range.
+    const modules = [...this.savedModules.modules].sort(
+      (left, right) => right.lastSeenAt - left.lastSeenAt,
+    );
+    for (const { hardwareId } of modules) {
+      const link = [...this.links].find(
+        (entry) => entry.hardwareId === hardwareId,
+      );
+      if (problem) void link?.disconnectModule(problem);
+      else void link?.connectModule();
     }
   }
 
   dispose(): void {
     for (const removeListener of this.removeListeners) removeListener();
-    for (const link of this.links.keys()) void this.removeLink(link);
+    for (const link of this.links) void this.removeLink(link);
   }
 
   private handleAppStateChange(isForeground: boolean): void {
-    for (const link of this.links.keys()) {
+    for (const link of this.links) {
       link.handleAppStateChange(isForeground);
     }
     if (!isForeground) return;
@@ -84,7 +88,7 @@ export class ModuleConnections {
 
   private handleProblemChange(problem: BluetoothProblem | null): void {
     if (problem) {
-      for (const link of this.links.keys()) void link.disconnectModule(problem);
+      for (const link of this.links) void link.disconnectModule(problem);
     } else if (this.isStarted) {
       void this.connectSavedModules();
     }

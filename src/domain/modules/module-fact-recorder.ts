@@ -31,6 +31,10 @@ export class ModuleFactRecorder {
         }),
       ),
       link.store.subscribe((status, previousStatus) => {
+        if (status.failure === "wrongModule") {
+          // Releases the BLE id, so that a scan offers the other module as new.
+          savedModules.recordModuleFacts(hardwareId, { bleDeviceId: null });
+        }
         if (![status.state, previousStatus.state].includes("connected")) return;
         savedModules.recordModuleFacts(hardwareId, { lastSeenAt: Date.now() });
       }),

@@ -39,6 +39,7 @@ export class ModuleScanner {
   private stopRadioScan: (() => void) | null = null;
   private timer: TimerHandle | undefined;
   private requestCount = 0;
+  private hasBeenThrottled = false;
 
   constructor(
     private readonly bleCentral: BleCentral,
@@ -48,6 +49,7 @@ export class ModuleScanner {
   /** Starts a 15 s scan. It stays `idle` while the Bluetooth monitor reports a problem. */
   async scanModules(): Promise<void> {
     this.resetScan();
+    this.hasBeenThrottled = false;
     const requestCount = this.requestCount;
     const problem = await this.bluetooth.checkBluetooth();
     if (problem || requestCount !== this.requestCount) return;
@@ -120,7 +122,9 @@ export class ModuleScanner {
   }
 
   private handleScanError({ code }: BleCentralError): void {
-    if (code === "scanThrottled") {
+    // Android reports every failure to start with this code, so a second one is not throttling.
+    if (code === "scanThrottled" && !this.hasBeenThrottled) {
+      this.hasBeenThrottled = true;
       this.delayScan(THROTTLE_WINDOW_MS);
       return;
     }

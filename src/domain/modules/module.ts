@@ -6,8 +6,8 @@ export const MAX_NICKNAME_LENGTH = 32;
 export type Module = {
   /** The identity of the module, and the `moduleId` of all its records. */
   hardwareId: string;
-  /** Can change: it is a MAC address on Android and a per-phone UUID on iOS. */
-  bleDeviceId: string;
+  /** A MAC address on Android, a per-phone UUID on iOS. Null after another module answered at it. */
+  bleDeviceId: string | null;
   nickname: string;
   firmwareVersion: string;
   relayCount: number;

@@ -33,7 +33,7 @@ export type Advertisement = {
 
 export type BleConnectOptions = {
   serviceUuid: string;
-  /** Covers connection, discovery and MTU negotiation together. */
+  /** Covers connection, discovery and MTU negotiation together, but not the wait for earlier connects. */
   timeoutMs: number;
   /** Aborting a pending connect rejects it with `cancelled`. */
   signal: AbortSignal;

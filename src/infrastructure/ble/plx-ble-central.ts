@@ -1,4 +1,6 @@
+import noop from "lodash/noop";
 import once from "lodash/once";
+import { Platform } from "react-native";
 import { State } from "react-native-ble-plx";
 import type { RemoveListener } from "@/domain/common/emitter";
 import {
@@ -28,6 +30,7 @@ export class PlxBleCentral implements BleCentral {
   private readonly getManager: () => PlxManager;
   /** The most recent connection of each device, open or closed. */
   private readonly connections = new Map<string, PlxConnection>();
+  private earlierAttempts: Promise<void> = Promise.resolve();
   private stopPreviousScan: (() => void) | undefined;
 
   /** `createManager` raises the iOS permission prompt, so it runs on first use. */
@@ -79,7 +82,16 @@ export class PlxBleCentral implements BleCentral {
       previous?.released,
     );
     this.connections.set(bleDeviceId, connection);
-    await connection.open(() => requirePoweredOn(this));
+    const opening = connection.open(this.earlierAttempts, () =>
+      requirePoweredOn(this),
+    );
+    // Android runs one connect at a time, so an absent module would use up the others' timeouts.
+    if (Platform.OS === "android") {
+      this.earlierAttempts = this.earlierAttempts.then(() =>
+        opening.catch(noop),
+      );
+    }
+    await opening;
     return connection;
   }
 }

@@ -48,11 +48,15 @@ export class PlxConnection implements BleConnection {
     return this.phase === "closed";
   }
 
-  async open(checkPrecondition: () => Promise<void>): Promise<void> {
+  async open(
+    earlierAttempts: Promise<void>,
+    checkPrecondition: () => Promise<void>,
+  ): Promise<void> {
     // Closes synchronously, so that a connect can directly follow an abort.
     const closeConnection = (): void => void this.disconnect();
     try {
       await raceConnectLimits(
+        earlierAttempts,
         () => this.establish(checkPrecondition),
         this.options,
         closeConnection,

@@ -1,18 +1,23 @@
+import type { TimerHandle } from "@/domain/common/time";
 import {
   BleCentralError,
   type BleConnectOptions,
 } from "@/domain/ports/ble-central";
 
 /**
- * Settles like `connect()`, unless `timeoutMs` elapses or `signal` aborts first.
- * In those cases it calls `onInterrupt` synchronously and rejects.
+ * Calls `connect` once `earlierAttempts` resolves, and settles like it, unless `timeoutMs`
+ * elapses from then or `signal` aborts first. In those cases
+ * it calls `onInterrupt` synchronously and rejects.
  */
 export function raceConnectLimits(
+  earlierAttempts: Promise<void>,
   connect: () => Promise<void>,
   { timeoutMs, signal }: Pick<BleConnectOptions, "timeoutMs" | "signal">,
   onInterrupt: () => void,
 ): Promise<void> {
   return new Promise((resolve, reject) => {
+    let timer: TimerHandle | undefined;
+
     function removeLimits(): void {
       clearTimeout(timer);
       signal.removeEventListener("abort", handleAbort);
@@ -33,9 +38,14 @@ export function raceConnectLimits(
       interruptConnect(new BleCentralError("timeout", message));
     }
 
-    const timer = setTimeout(handleTimeout, timeoutMs);
+    function startConnect(): void {
+      if (signal.aborted) return;
+      timer = setTimeout(handleTimeout, timeoutMs);
+      connect().finally(removeLimits).then(resolve, reject);
+    }
+
     signal.addEventListener("abort", handleAbort);
     if (signal.aborted) handleAbort();
-    else connect().finally(removeLimits).then(resolve, reject);
+    else void earlierAttempts.then(startConnect);
   });
 }

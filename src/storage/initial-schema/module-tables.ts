@@ -1,7 +1,7 @@
 export const MODULE_TABLES = `
 CREATE TABLE modules (
   hardware_id TEXT PRIMARY KEY,
-  ble_device_id TEXT NOT NULL,
+  ble_device_id TEXT,
   nickname TEXT NOT NULL,
   firmware_version TEXT NOT NULL,
   relay_count INTEGER NOT NULL,

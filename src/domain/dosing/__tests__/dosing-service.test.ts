@@ -204,6 +204,39 @@ describe("Stop", () => {
     ]);
   });
 
+  it("counts the time that the phone slept", async () => {
+    const { dosing, readLog, tapDose } = await startDosing();
+    await tapDose(60);
+    jest.setSystemTime(Date.now() + 40_000);
+
+    void dosing.stopDose();
+    await advanceTimers(100);
+
+    expect(await readLog()).toMatchObject([{ actualSec: 40 }]);
+  });
+
+  it("is sent after a reconnect when it was tapped with the link down", async () => {
+    const { dosing, module, tapDose } = await startDosing();
+    await tapDose(60);
+    module.dropLink();
+
+    void dosing.stopDose();
+    await advanceTimers(3000);
+
+    expect(module.pumps.isRunning).toBe(false);
+  });
+
+  it("raises the alert when it is acknowledged and the pump runs on", async () => {
+    const { dosing, module, services, tapDose } = await startDosing();
+    module.pumps.setFault("ignoresStop");
+    await tapDose(60);
+
+    void dosing.stopDose();
+    await advanceTimers(1200);
+
+    expect(services.availability.blockReason).toBe("pumpAlert");
+  });
+
   it("is written while storage hangs", async () => {
     const { dosing, dependencies, module, tapDose } = await startDosing();
     await tapDose(20);
@@ -433,6 +466,26 @@ describe("a pump that runs past its end", () => {
     await advanceTimers(20_000);
 
     expect(services.availability.blockReason).toBe(expected);
+  });
+
+  it("is stopped by the resend when the first stop is refused", async () => {
+    const { module } = await overrunDose("ignoresTimer");
+    module.acks.rejectNextCommand("stop", "busy");
+
+    await advanceTimers(6000);
+
+    expect(module.pumps.isRunning).toBe(false);
+  });
+
+  it("is stopped when the module answers again after three info timeouts", async () => {
+    const { module } = await overrunDose("ignoresTimer");
+    module.setAckMode("silent");
+    await advanceTimers(10_000);
+
+    module.setAckMode("normal");
+    await advanceTimers(2000);
+
+    expect(module.pumps.isRunning).toBe(false);
   });
 
   it("frees the module when the alert is dismissed", async () => {

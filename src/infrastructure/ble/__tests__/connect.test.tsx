@@ -1,3 +1,4 @@
+import { Platform } from "react-native";
 import { State } from "react-native-ble-plx";
 import {
   CONNECT_TIMEOUT_MS,
@@ -184,4 +185,25 @@ describe("a later connect of the same device", () => {
     manager.emitDisconnectEvent();
     expect(manager.isConnectPending).toBe(true);
   });
+});
+
+it("starts a connect behind a pending one only after that ends on Android, and at once on iOS", async () => {
+  const { manager, connectDevice } = createTestCentral();
+  const startTimesMs = [];
+  const testStartMs = Date.now();
+  manager.connectToDevice = () => {
+    startTimesMs.push(Date.now() - testStartMs);
+    return new Promise(() => {});
+  };
+
+  const failures = ["absent", "next"].map((deviceId) =>
+    getFailureCode(connectDevice({}, deviceId)),
+  );
+  await jest.advanceTimersByTimeAsync(2 * CONNECT_TIMEOUT_MS);
+
+  expect(await Promise.all(failures)).toEqual(["timeout", "timeout"]);
+  expect(startTimesMs).toEqual([
+    0,
+    Platform.OS === "android" ? CONNECT_TIMEOUT_MS : 0,
+  ]);
 });

@@ -14,6 +14,7 @@ import {
   seedSettings,
 } from "@test/support/seed-installation";
 import { screen } from "@testing-library/react-native";
+import { BleCentralError } from "@/domain/ports/ble-central";
 
 installFakeTimers();
 
@@ -209,6 +210,40 @@ describe("Add module", () => {
     await selectResult(/Already added/);
 
     expect(screen.getByRole("heading", { name: "Tent A" })).toBeOnTheScreen();
+  });
+
+  it("offers another module that answers at a saved BLE id as new", async () => {
+    await openScan(async (dependencies) => {
+      await seedSavedModules(dependencies);
+      const [{ bleDeviceId }] = dependencies.modules;
+      dependencies.modules[0] = new FakeModule({
+        hardwareId: "HC-NEW",
+        bleDeviceId,
+      });
+    });
+
+    await selectResult();
+
+    expect(screen.getByText("Name your module")).toBeOnTheScreen();
+  });
+
+  it("reports a scan that fails to start again after one wait", async () => {
+    await openScan(({ bleCentral }) => {
+      bleCentral.startScan = (_uuid, _onAdvertisement, onError) => {
+        setTimeout(
+          () =>
+            onError(
+              new BleCentralError("scanThrottled", "Cannot start scanning"),
+            ),
+          0,
+        );
+        return () => {};
+      };
+    });
+
+    await advanceTimers(32_000);
+
+    expect(screen.getByText("The search didn't start")).toBeOnTheScreen();
   });
 
   it("updates a saved module whose BLE id has changed", async () => {
