@@ -1,3 +1,4 @@
+import memoize from "lodash/memoize";
 import type { InitSqlJsStatic, Database as SqlJsDatabase } from "sql.js";
 import type { Database, SqlValue } from "@/domain/ports/storage";
 import { FaultInjectingDatabase } from "./fault-injecting-database";
@@ -19,7 +20,11 @@ function loadSqlJs(): ReturnType<InitSqlJsStatic> {
 const sqlJsPromise = loadSqlJs();
 
 class SqlJsAdapter implements Database {
-  readonly connection: SqlJsDatabase;
+  private readonly connection: SqlJsDatabase;
+  /** Parsing dominates the cost of a small statement. */
+  private readonly prepareStatement = memoize((sql: string) =>
+    this.connection.prepare(sql),
+  );
 
   constructor(connection: SqlJsDatabase) {
     this.connection = connection;
@@ -33,36 +38,33 @@ class SqlJsAdapter implements Database {
     sql: string,
     params: SqlValue[],
   ): Promise<{ changes: number }> {
-    this.connection.run(sql, params);
+    this.readRows(sql, params);
     return { changes: this.connection.getRowsModified() };
   }
 
   async getAllAsync<Row>(sql: string, params: SqlValue[]): Promise<Row[]> {
-    const statement = this.connection.prepare(sql, params);
+    return this.readRows(sql, params);
+  }
+
+  private readRows<Row>(sql: string, params: SqlValue[]): Row[] {
+    const statement = this.prepareStatement(sql);
     try {
+      statement.bind(params);
       const rows: Row[] = [];
       while (statement.step()) rows.push(statement.getAsObject() as Row);
       return rows;
     } finally {
-      statement.free();
+      statement.reset();
     }
   }
 }
 
 /** An in-memory SQLite database. Node only. */
 export class FakeDatabase extends FaultInjectingDatabase {
-  private readonly adapterPromise: Promise<SqlJsAdapter>;
-
   constructor() {
     const adapterPromise = sqlJsPromise.then(
       (sqlJs) => new SqlJsAdapter(new sqlJs.Database()),
     );
     super(() => adapterPromise);
-    this.adapterPromise = adapterPromise;
-  }
-
-  /** Frees the memory, which garbage collection does not. For runs that create thousands. */
-  async closeDatabase(): Promise<void> {
-    (await this.adapterPromise).connection.close();
   }
 }

@@ -1,4 +1,4 @@
-import { FakeDatabase } from "@test/fakes/fake-database";
+import { createTestDependencies } from "@test/fakes/create-test-dependencies";
 import { installFakeTimers } from "@test/support/fake-timers";
 import fc from "fast-check";
 import isEqual from "lodash/isEqual";
@@ -6,6 +6,11 @@ import { migrateDatabase } from "@/storage/migrations";
 import { PROPERTY_OPTIONS } from "./support/property-options";
 import { sequenceArbitrary } from "./support/sequence-actions";
 import { SequenceRunner } from "./support/sequence-runner";
+
+// The WebAssembly build of sql.js is several times faster, which a long run needs.
+jest.mock("sql.js/dist/sql-asm-memory-growth.js", () =>
+  require("sql.js/dist/sql-wasm.js"),
+);
 
 installFakeTimers();
 
@@ -47,10 +52,11 @@ async function findUnloggedRuns(module, database) {
 it(
   "keeps every safety property over random sequences of taps and faults on two modules",
   async () => {
-    const database = new FakeDatabase();
+    const dependencies = createTestDependencies();
+    const { database } = dependencies;
     await migrateDatabase(database);
     const property = fc.asyncProperty(sequenceArbitrary, async (steps) => {
-      const runner = new SequenceRunner(database);
+      const runner = new SequenceRunner(dependencies);
       await runner.runSequence(steps);
 
       for (const [index, module] of runner.modules.entries()) {

@@ -1,8 +1,6 @@
-import {
-  createTestDependencies,
-  type TestDependencies,
-} from "@test/fakes/create-test-dependencies";
-import type { FakeDatabase } from "@test/fakes/fake-database";
+import type { TestDependencies } from "@test/fakes/create-test-dependencies";
+import { FakeAppState } from "@test/fakes/fake-app-state";
+import { FakeBleCentral } from "@test/fakes/fake-ble-central";
 import { FakeModule } from "@test/fakes/module/fake-module";
 import { TEST_START_TIME } from "@test/support/fake-timers";
 import { seedSavedModules } from "@test/support/seed-installation";
@@ -52,12 +50,14 @@ export class SequenceRunner {
   private killProcess = (): void => {};
   private doseTapCount = 0;
 
-  /** Sequences share one `database`, since creating the schema costs as much as playing one. */
-  constructor(database: FakeDatabase) {
-    this.dependencies = createTestDependencies({
+  /** Sequences share the database and the unused ports, which cost as much to create as a sequence to play. */
+  constructor(sharedDependencies: TestDependencies) {
+    this.dependencies = {
+      ...sharedDependencies,
       modules: this.modules,
-      database,
-    });
+      bleCentral: new FakeBleCentral(this.modules),
+      appState: new FakeAppState(),
+    };
   }
 
   async runSequence(steps: SequenceStep[]): Promise<void> {
