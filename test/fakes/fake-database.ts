@@ -20,7 +20,7 @@ function loadSqlJs(): ReturnType<InitSqlJsStatic> {
 const sqlJsPromise = loadSqlJs();
 
 class SqlJsAdapter implements Database {
-  private readonly connection: SqlJsDatabase;
+  readonly connection: SqlJsDatabase;
   /** Parsing dominates the cost of a small statement. */
   private readonly prepareStatement = memoize((sql: string) =>
     this.connection.prepare(sql),
@@ -61,10 +61,18 @@ class SqlJsAdapter implements Database {
 
 /** An in-memory SQLite database. Node only. */
 export class FakeDatabase extends FaultInjectingDatabase {
+  private readonly adapterPromise: Promise<SqlJsAdapter>;
+
   constructor() {
     const adapterPromise = sqlJsPromise.then(
       (sqlJs) => new SqlJsAdapter(new sqlJs.Database()),
     );
     super(() => adapterPromise);
+    this.adapterPromise = adapterPromise;
+  }
+
+  /** Frees the memory, which garbage collection does not. For runs that create many. */
+  async closeDatabase(): Promise<void> {
+    (await this.adapterPromise).connection.close();
   }
 }
