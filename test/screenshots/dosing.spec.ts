@@ -18,7 +18,7 @@ function openTab(page: Page, name: string): Promise<void> {
 /** The attempt is stored in real time, so the clock must not advance before the pump runs. */
 function waitForCountdown(page: Page): Promise<void> {
   return page
-    .getByText(/s left/)
+    .getByText(/s\sleft/)
     .filter({ visible: true })
     .first()
     .waitFor();

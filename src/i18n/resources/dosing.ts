@@ -23,7 +23,7 @@ export const dosing = {
       stopping: "Stopping",
     },
     secondsLeft: "s left of {{total}}",
-    shortSecondsLeft: "{{seconds}} s left",
+    shortSecondsLeft: "{{seconds}}\u00a0s\u00a0left",
     progress: "Dose progress",
     explanation: {
       starting: "Waiting for the module to confirm.",

@@ -23,7 +23,7 @@ export const DosingReadings = memo(function DosingReadings(): ReactElement {
         <StabilityBadge isStable={liveViews.every((view) => view.isStable)} />
       )}
       {ph.lastReadingAt !== null && (
-        <AppText variant="detailSmall" color="textSubdued" align="right">
+        <AppText variant="detailSmall" color="textSubdued">
           {t("readings.lastSeen", {
             time: formatMoment(ph.lastReadingAt, Date.now()),
           })}

@@ -1,7 +1,7 @@
 import isMatch from "lodash/isMatch";
 import { type ReactElement, type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { FormSheet } from "@/components/common/form-sheet";
 import { useModuleServices } from "@/composition/services-context";
 import {
@@ -17,6 +17,9 @@ import {
   MIXING_MINUTES_RANGE,
 } from "@/domain/dosing/advice/dosing-settings";
 import { PUMPS } from "@/domain/dosing/dose-event";
+
+/** At 100% text size. Equal widths make the three rows wrap together. */
+const PUMP_NAME_WIDTH = 84;
 
 type SheetProps = { onClose: () => void };
 
@@ -49,6 +52,7 @@ export function MixingTimeSheet({ onClose }: SheetProps): ReactElement {
 export function DailyLimitsSheet({ onClose }: SheetProps): ReactElement {
   const { t } = useTranslation();
   const { store } = useModuleServices().doseAdvisor.settings;
+  const nameWidth = PUMP_NAME_WIDTH * useWindowDimensions().fontScale;
   const [limits, setLimits] = useState(store.getState().dailyLimitSec);
   return (
     <SettingsFormSheet
@@ -62,12 +66,13 @@ export function DailyLimitsSheet({ onClose }: SheetProps): ReactElement {
           const names = { pump: t(`dosing.pump.${pump}`) };
           return (
             <View key={pump} style={styles.limitRow}>
-              <AppText variant="rowTitle" style={styles.pumpName}>
+              <AppText variant="rowTitle" style={{ width: nameWidth }}>
                 {names.pump}
               </AppText>
               <NumberStepper
                 {...DAILY_LIMIT_SEC_RANGES[pump]}
                 value={limits[pump]}
+                style={styles.stepper}
                 onChange={(limitSec) =>
                   setLimits((current) => ({ ...current, [pump]: limitSec }))
                 }
@@ -130,5 +135,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     paddingVertical: spacing.xs,
   },
-  pumpName: { flexGrow: 1 },
+  stepper: { flexGrow: 1 },
 });
