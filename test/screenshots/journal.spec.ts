@@ -167,7 +167,10 @@ test("running dose", async ({ app, page }) => {
   await app.open("?scenario=demo");
   await page.getByText("Tent A", { exact: true }).click();
   await page.getByRole("tab", { name: "Dosing" }).click();
-  await pressButton(page, /^Dose Nutrient/);
+  await page
+    .getByRole("button", { name: "Longer pH Up dose" })
+    .click({ clickCount: 40 });
+  await pressButton(page, /^Dose pH Up/);
   await pressButton(page, /anyway$/);
   await page.getByRole("tab", { name: "Journal" }).click();
   await expect(page.getByText("Running", { exact: true })).toBeVisible();

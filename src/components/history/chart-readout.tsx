@@ -19,6 +19,8 @@ import { listReadoutDetails } from "./chart-text";
 const HANDLE_SIZE = 14;
 /** The bubble moves to the bottom of the plot for a point above this, which it would cover. */
 const BUBBLE_CLEARANCE = 112;
+/** The chart has a fixed height, so a larger bubble would hide all of it. */
+const MAX_FONT_SCALE = 1.4;
 
 type ChartReadoutProps = {
   layout: ChartLayout;
@@ -75,10 +77,18 @@ export function ChartReadout({
         {/* The spacers keep the bubble over the cursor and inside the chart. */}
         <View style={{ flexGrow: point.x }} />
         <View style={styles.bubble}>
-          <AppText variant="valueSmall" color="primaryButtonText">
+          <AppText
+            variant="valueSmall"
+            color="primaryButtonText"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
             {format.appendUnit(format.formatValue(point.bucket.average))}
           </AppText>
-          <AppText variant="detailSmall" color="primaryButtonText">
+          <AppText
+            variant="detailSmall"
+            color="primaryButtonText"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
             {details.join("\n")}
           </AppText>
         </View>

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import {
   getSensorNote,
   getValueColor,
@@ -15,6 +15,9 @@ import type { ChangeBaseline } from "@/domain/history/chart-loader";
 import { useFormatters } from "@/i18n/locale-provider";
 import { describeChange } from "./change-text";
 
+/** At 100% text size. With less room than this, the details move under the value. */
+const MIN_ASIDE_WIDTH = { live: 150, stale: 120 };
+
 /** The current value in large type, with its stability and its change since `baseline`. */
 export function ReadingHeadline({
   view,
@@ -25,6 +28,7 @@ export function ReadingHeadline({
 }): ReactElement {
   const { t } = useTranslation();
   const formatters = useFormatters();
+  const { fontScale } = useWindowDimensions();
   const nowMs = Date.now();
   const note = getSensorNote(view, t, formatters, nowMs);
   if (view.kind === "probeError") {
@@ -39,6 +43,7 @@ export function ReadingHeadline({
   }
   const { value, format, deviation } = view;
   const isLive = view.kind === "live";
+  const flexBasis = MIN_ASIDE_WIDTH[isLive ? "live" : "stale"] * fontScale;
 
   return (
     <View style={styles.headline}>
@@ -54,7 +59,7 @@ export function ReadingHeadline({
           </AppText>
         )}
       </AppText>
-      <View style={[styles.aside, isLive && styles.liveAside]}>
+      <View style={[styles.aside, { flexBasis }]}>
         {isLive && <StabilityBadge isStable={view.isStable} />}
         {(!isLive || deviation) && (
           <AppText
@@ -86,7 +91,6 @@ const styles = StyleSheet.create({
   aside: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 120,
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
@@ -94,5 +98,4 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
     rowGap: spacing.xs,
   },
-  liveAside: { flexBasis: 150 },
 });

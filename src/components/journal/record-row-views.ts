@@ -59,6 +59,7 @@ export function createEntryRowView(
   const excerpt = truncate(note.replace(/\s+/g, " "), {
     length: MAX_EXCERPT_LENGTH,
     omission: "…",
+    separator: " ",
   });
   const unit = VOLUME_UNITS[kind];
   const volume = formatEntryVolume(entry, formatters);

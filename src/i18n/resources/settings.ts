@@ -38,6 +38,7 @@ export const settings = {
   },
   module: {
     title: "{{nickname}} settings",
+    shortTitle: "Module settings",
     reservoir: "Reservoir",
     targetSummary: "{{phBand}} · {{ecBand}}",
     module: "Module",
@@ -63,7 +64,7 @@ export const settings = {
     searchPlaceholder: "Lettuce, tomato, basil…",
     searchHint:
       "A crop sets the EC target. Its pH is only a guide, so your pH target stays as it is.",
-    detail: "{{ecBand}} · pH {{ph}}",
+    detail: "{{ecBand}} · pH\u00a0{{ph}}",
     emptyTitle: "No crop by that name",
     emptyBody: "Try another name, or set the targets yourself.",
     setTargets: "Set targets by hand",

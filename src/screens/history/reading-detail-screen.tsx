@@ -14,8 +14,8 @@ import { useSensorFormat } from "@/screens/hooks/use-sensor-format";
 import { HistorySection } from "./history-section";
 import { LiveReadingHeadline } from "./live-reading-headline";
 
-/** A longer nickname becomes the subtitle, so that truncation never hides the sensor. */
-const MAX_TITLE_NICKNAME_LENGTH = 12;
+/** A longer title wraps on a small phone, so its nickname becomes the subtitle. */
+const MAX_TITLE_LENGTH = 12;
 
 export function ReadingDetailScreen({
   navigation,
@@ -28,10 +28,11 @@ export function ReadingDetailScreen({
   const band = formatBandWithUnit(useTargetBands()[sensor], format);
   const { nickname } = module;
   const sensorName = t(`readings.sensor.${sensor}`);
+  const title = t("history.title", { nickname, sensor: sensorName });
   const titles =
-    nickname.length > MAX_TITLE_NICKNAME_LENGTH
+    title.length > MAX_TITLE_LENGTH
       ? { title: sensorName, subtitle: nickname }
-      : { title: t("history.title", { nickname, sensor: sensorName }) };
+      : { title };
 
   // From iOS 26 a swipe anywhere goes back, which would take over a drag on the chart.
   useLayoutEffect(() => {

@@ -7,14 +7,12 @@ import {
   formatDayTitle,
   groupItemsByDay,
 } from "@/components/journal/day-sections";
+import { TimelinePlaceholder } from "@/components/journal/timeline-placeholder";
 import {
   useAppServices,
   useModuleServices,
 } from "@/composition/services-context";
 import {
-  EmptyState,
-  type IconGlyph,
-  LoadingState,
   listContentStyle,
   Notice,
   SectionLabel,
@@ -30,13 +28,6 @@ import { useFormatters } from "@/i18n/locale-provider";
 import { useClockTick } from "@/screens/hooks/use-clock-tick";
 import { useStoredQueryOptions } from "@/screens/hooks/use-stored-query-options";
 import { TimelineItemRow } from "./timeline-item-row";
-
-const EMPTY_ICONS: Record<TimelineFilter, IconGlyph> = {
-  all: "menu-book",
-  doses: "water-drop",
-  probes: "science",
-  notes: "edit-note",
-};
 
 /** Enough to fill the tallest phone, day headers included. */
 const INITIAL_CELL_COUNT = 20;
@@ -79,7 +70,8 @@ export function TimelineList({
     await query.fetchNextPage({ cancelRefetch: false });
   };
 
-  const errorNotice = query.isError && (
+  // With rows on screen, the error follows them instead of replacing them.
+  const errorNotice = query.isError && sections.length > 0 && (
     <Notice
       tone="error"
       icon="error-outline"
@@ -90,17 +82,6 @@ export function TimelineList({
         onPress: query.isFetchNextPageError ? loadNextPage : query.refetch,
       }}
     />
-  );
-  const emptyContent = query.isPending ? (
-    <LoadingState label={t("journal.loading")} />
-  ) : (
-    <EmptyState
-      icon={EMPTY_ICONS[filter]}
-      title={t(`journal.empty.${filter}.title`)}
-      body={t(`journal.empty.${filter}.body`)}
-    >
-      {emptyAction}
-    </EmptyState>
   );
 
   return (
@@ -114,7 +95,14 @@ export function TimelineList({
       contentContainerStyle={[listContentStyle, styles.content]}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
-      ListEmptyComponent={query.isError ? null : emptyContent}
+      ListEmptyComponent={
+        <TimelinePlaceholder
+          status={query.status}
+          filter={filter}
+          emptyAction={emptyAction}
+          onRetry={() => void query.refetch()}
+        />
+      }
       ListFooterComponent={errorNotice || null}
       onEndReached={query.hasNextPage && !query.isError ? loadNextPage : null}
       renderSectionHeader={({ section }) => (

@@ -21,6 +21,9 @@ import { RemoveModuleSheet } from "@/screens/modules/remove-module-sheet";
 import { RenameModuleSheet } from "@/screens/modules/rename-module-sheet";
 import { CropRow } from "./crop-row";
 
+/** A longer title wraps on a small phone, so its nickname becomes the subtitle. */
+const MAX_TITLE_LENGTH = 16;
+
 export function ModuleSettingsScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -30,11 +33,14 @@ export function ModuleSettingsScreen(): ReactElement {
   const ecFormat = useSensorFormat("ec");
   const [openSheet, setOpenSheet] = useState<"rename" | "remove" | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
+  const title = t("settings.module.title", { nickname });
+  const titles =
+    title.length > MAX_TITLE_LENGTH
+      ? { title: t("settings.module.shortTitle"), subtitle: nickname }
+      : { title };
 
   return (
-    <ScreenLayout
-      header={<StackHeader title={t("settings.module.title", { nickname })} />}
-    >
+    <ScreenLayout header={<StackHeader {...titles} />}>
       <RowGroup label={t("settings.module.reservoir")}>
         <ListRow
           title={t("modules.nickname.label")}

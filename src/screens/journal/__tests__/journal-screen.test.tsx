@@ -66,6 +66,19 @@ describe("timeline", () => {
     expect(screen.queryByText("Note 1")).toBeNull();
   });
 
+  it("lists the items on Retry after a failed read", async () => {
+    const { dependencies } = await renderJournal(seedOneNote);
+    jest
+      .spyOn(dependencies.database, "getAllAsync")
+      .mockRejectedValueOnce(new Error("disk I/O error"));
+    await pressControl("radio", "Notes");
+    expect(screen.getByText("Couldn't load this list")).toBeVisible();
+
+    await pressButton("Retry");
+
+    expect(screen.getByText("Note 1")).toBeVisible();
+  });
+
   it("opens a calibration's detail from its row", async () => {
     await renderJournal((seeder) =>
       seeder.insertCalibration({ status: "cancelled" }),
