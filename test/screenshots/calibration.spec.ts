@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 import type { PreviewPage } from "../e2e/support/preview-page";
-import { openReadingDetail } from "../e2e/support/reading-detail";
+import { openReadingDetail, showChart } from "../e2e/support/reading-detail";
 import { expect, test } from "./support/fixtures";
 
 const SETTLING_DURATION_MS = 16_000;
@@ -132,6 +132,7 @@ test("probe health on Reading detail, and a probe error", async ({
 }) => {
   await app.open("?scenario=demo");
   await openReadingDetail(page, "Tent A", "pH");
+  await showChart(page, "24 hours");
   await page.getByText("Probe is healthy").scrollIntoViewIfNeeded();
   await app.capture("probe-health-row");
   await app.controlSimulator(({ modules }) =>

@@ -17,6 +17,7 @@ export function CommitResultTiles({
   return (
     <View style={styles.tiles}>
       <MetricTile
+        style={styles.slopeTile}
         label={t("calibration.result.slope")}
         value={t(`calibration.result.slopeValue.${probe}`, {
           value: formatTenths(slope),
@@ -32,4 +33,5 @@ export function CommitResultTiles({
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: "row", flexWrap: "wrap", gap: spacing.gap },
+  slopeTile: { flexShrink: 1 },
 });

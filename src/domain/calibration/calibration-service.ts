@@ -24,7 +24,7 @@ type CalibrationState = {
   session: CalibrationSession | null;
 };
 
-export type StartOutcome =
+type StartOutcome =
   | { status: "started" }
   /** The grower left before the ack. */
   | { status: "abandoned" }

@@ -26,7 +26,7 @@ export type SessionState = {
   isCommitRejected: boolean;
 };
 
-export type CaptureOutcome =
+type CaptureOutcome =
   | { status: "captured" }
   /** The reading is not stable, or the session is in another phase. */
   | { status: "ignored" }

@@ -20,7 +20,7 @@ type HealthBasis =
   /** An EC probe or an amplified pH board at one point. */
   | "singlePoint";
 
-export type ProbeHealth = {
+type ProbeHealth = {
   basis: HealthBasis;
   /** Null when the points cannot show it. A good offset alone does not show a good probe. */
   grade: ProbeGrade | null;

@@ -46,7 +46,7 @@ export const calibration = {
   },
   progress: {
     label: "Calibration progress",
-    point: "{{nickname}} · Point {{number}} of {{total}}",
+    point: "{{nickname}} · Point\u00a0{{number}}\u00a0of\u00a0{{total}}",
   },
   setup: {
     modeLabel: "How many points",
@@ -179,6 +179,7 @@ export const calibration = {
     date: "Date",
     mode: "Type",
     temperature: "Water",
+    genericTitle: "Calibration",
     missingTitle: "Calibration not found",
     missingBody: "Go back and pick another one.",
   },

@@ -30,7 +30,14 @@ export function CalibrationDetailScreen({
 
   if (!record) {
     return (
-      <ScreenLayout header={<StackHeader title={nickname} />}>
+      <ScreenLayout
+        header={
+          <StackHeader
+            title={t("calibration.detail.genericTitle")}
+            subtitle={nickname}
+          />
+        }
+      >
         <EmptyState
           icon="search-off"
           title={t("calibration.detail.missingTitle")}
