@@ -190,6 +190,9 @@ test("the longest nickname, other units, and details from the Journal", async ({
 
 test("a running pump", async ({ app, page }) => {
   await openCalibrate(app);
+  await expect(
+    page.getByRole("button", { name: "Calibrate pH" }),
+  ).toBeEnabled();
   await app.controlSimulator(({ modules: [module] }) => {
     module.pumps.executeDose({ cmd: "dose", id: "a1", pump: "phUp", sec: 60 });
     module.dropLink();

@@ -125,19 +125,17 @@ test("no network, then no module", async ({ app, page }) => {
 test("the longest text", async ({ app, page }) => {
   await app.open("?scenario=demo");
   await app.controlSimulator((simulator) =>
-    simulator.restartApp(() =>
-      simulator.storage.database.execAsync(
+    simulator.restartApp(() => {
+      const { release } = simulator.firmware.releaseSource;
+      release.version = "10.20.30-rc.12";
+      release.notes = "A <b>long</b> release note. ".repeat(30);
+      simulator.modules[0].firmwareVersion = "10.20.30-rc.11";
+      return simulator.storage.database.execAsync(
         "UPDATE modules SET nickname = 'Greenhouse north wall, bench two' WHERE nickname = 'Tent A'",
-      ),
-    ),
+      );
+    }),
   );
   await page.getByText("Greenhouse north wall, bench two").click();
-  await app.controlSimulator(({ firmware: { releaseSource }, modules }) => {
-    releaseSource.release.version = "10.20.30-rc.12";
-    releaseSource.release.notes = "A <b>long</b> release note. ".repeat(30);
-    modules[0].firmwareVersion = "10.20.30-rc.11";
-    modules[0].dropLink();
-  });
   await openFirmware(app);
   await expectText(page, "10.20.30-rc.11");
   await app.capture("firmware-longest");
@@ -148,6 +146,7 @@ test("the longest text", async ({ app, page }) => {
 
 test("a version that is not semver", async ({ app, page }) => {
   await openDashboard(app);
+  await expectText(page, /^Connected$/);
   await app.controlSimulator(({ modules: [module] }) => {
     module.firmwareVersion = "nightly";
     module.dropLink();
