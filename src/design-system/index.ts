@@ -17,6 +17,7 @@ export { TouchTarget } from "./atoms/touch-target";
 export { fontAssets } from "./font-assets";
 export { playHaptic } from "./haptics";
 export { BottomSheet } from "./molecules/bottom-sheet";
+export { CardTitleRow } from "./molecules/card-title-row";
 export { ConfirmationSheet } from "./molecules/confirmation-sheet";
 export { EmptyState } from "./molecules/empty-state";
 export { ListRow } from "./molecules/list-row";

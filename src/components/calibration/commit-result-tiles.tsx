@@ -17,7 +17,6 @@ export function CommitResultTiles({
   return (
     <View style={styles.tiles}>
       <MetricTile
-        style={styles.slopeTile}
         label={t("calibration.result.slope")}
         value={t(`calibration.result.slopeValue.${probe}`, {
           value: formatTenths(slope),
@@ -33,5 +32,4 @@ export function CommitResultTiles({
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: "row", flexWrap: "wrap", gap: spacing.gap },
-  slopeTile: { flexShrink: 1 },
 });

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import {
   AppText,
   Button,
+  CardTitleRow,
   IconTile,
   Pill,
   Surface,
@@ -11,7 +12,6 @@ import {
 } from "@/design-system";
 import type { ProbeSummary } from "@/domain/calibration/probe-summary";
 import { useFormatters } from "@/i18n/locale-provider";
-import { CardTitleRow } from "./card-title-row";
 import { GradePill } from "./grade-pill";
 import {
   describeLastCalibration,

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import {
   AppText,
+  CardTitleRow,
   LinearProgress,
   Pill,
   Surface,
@@ -17,7 +18,6 @@ import {
 import { getDueTime } from "@/domain/calibration/probe-summary";
 import { useFormatters } from "@/i18n/locale-provider";
 import { GRADE_APPEARANCES } from "./calibration-appearance";
-import { CardTitleRow } from "./card-title-row";
 import { GradePill } from "./grade-pill";
 import { useCalibrationFormat } from "./use-calibration-format";
 

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { StabilityBadge } from "@/components/readings/stability-badge";
 import {
   AppText,
+  CardTitleRow,
   LevelChart,
   type LevelPoint,
   Pill,
@@ -13,7 +14,6 @@ import {
 } from "@/design-system";
 import type { Probe } from "@/domain/calibration/calibration-record";
 import type { SettlingState } from "@/domain/calibration/settling-monitor";
-import { CardTitleRow } from "./card-title-row";
 import { useCalibrationFormat } from "./use-calibration-format";
 
 /** The smallest vertical span, so that noise does not look like settling. */

@@ -1,6 +1,6 @@
-import type { ReactElement } from "react";
+import { type ReactElement, useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import {
   AppText,
   Button,
@@ -26,15 +26,24 @@ export function PumpAlertBar({
   const { t } = useTranslation();
   const names = { module: nickname, pump: t(`dosing.pump.${pump}`) };
   const tone = isPumpOff ? "warning" : "error";
+  const title = t(
+    `dosing.alert.${isPumpOff ? "resolvedTitle" : "title"}`,
+    names,
+  );
+  const body = t(`dosing.alert.${isPumpOff ? "resolvedBody" : "body"}`);
+
+  // iOS has no live regions.
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(`${title}. ${body}`);
+  }, [title, body]);
+
   return (
     <Surface tone={tone} style={styles.bar}>
-      <View accessible role="alert" aria-live="assertive" style={styles.text}>
+      <View accessible role="alert" style={styles.text}>
         <AppText variant="bodyStrong" color={tone}>
-          {t(`dosing.alert.${isPumpOff ? "resolvedTitle" : "title"}`, names)}
+          {title}
         </AppText>
-        <AppText variant="caption">
-          {t(`dosing.alert.${isPumpOff ? "resolvedBody" : "body"}`)}
-        </AppText>
+        <AppText variant="caption">{body}</AppText>
       </View>
       <View style={styles.actions}>
         <Button

@@ -1,8 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
-import { CardTitleRow } from "@/components/calibration/card-title-row";
-import { AppText, Pill, Surface, spacing } from "@/design-system";
+import { AppText, CardTitleRow, Pill, Surface, spacing } from "@/design-system";
 import { useFormatters } from "@/i18n/locale-provider";
 
 /** A longer version uses the smaller type, so that it fits one line. */

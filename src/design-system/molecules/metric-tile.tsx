@@ -42,6 +42,7 @@ export function MetricTile({
 const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
+    flexShrink: 1,
     justifyContent: "center",
     gap: spacing.xxs,
     paddingHorizontal: spacing.sm,

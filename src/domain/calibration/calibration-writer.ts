@@ -1,4 +1,5 @@
 import { ignoreReportedFailure } from "@/domain/common/storage-failure";
+import { StorageQueue } from "@/domain/common/storage-queue";
 import type {
   CalibrationFlags,
   CalibrationRecord,
@@ -14,7 +15,7 @@ const FLAGS_KEY = "flags";
 export class CalibrationWriter {
   /** The latest unsaved write of each row, by record id or `FLAGS_KEY`. */
   private readonly pendingWrites = new Map<string, () => Promise<void>>();
-  private lastFlush: Promise<void> = Promise.resolve();
+  private readonly storageQueue = new StorageQueue();
   private isDisposed = false;
 
   constructor(
@@ -44,10 +45,9 @@ export class CalibrationWriter {
 
   private enqueueWrite(key: string, write: () => Promise<void>): Promise<void> {
     this.pendingWrites.set(key, write);
-    this.lastFlush = this.lastFlush
-      .then(() => this.flushWrites())
+    return this.storageQueue
+      .enqueueOperation(() => this.flushWrites())
       .catch(ignoreReportedFailure);
-    return this.lastFlush;
   }
 
   private async flushWrites(): Promise<void> {

@@ -1,5 +1,5 @@
 import { Emitter } from "@/domain/common/emitter";
-import { ignoreReportedFailure } from "@/domain/common/storage-failure";
+import { StorageQueue } from "@/domain/common/storage-queue";
 import type { DoseEvent, DoseProgress, DoseRepository } from "./dose-event";
 
 /** One pump runs at a time, so only the latest doses can still appear in `info`. */
@@ -13,7 +13,7 @@ export class DoseRecorder {
   /** Fires when an entry changes in memory, whether or not its write succeeds. */
   readonly onChange = this.changes.addListener;
   private recentDoses: DoseEvent[] = [];
-  private lastWrite: Promise<void> = Promise.resolve();
+  private readonly storageQueue = new StorageQueue();
 
   constructor(
     private readonly moduleId: string,
@@ -34,7 +34,9 @@ export class DoseRecorder {
 
   /** Resolves once the entry is stored. */
   insertDose(dose: DoseEvent): Promise<void> {
-    const write = this.enqueueWrite(() => this.repository.insertDose(dose));
+    const write = this.storageQueue.enqueueOperation(() =>
+      this.repository.insertDose(dose),
+    );
     this.recentDoses = [dose, ...this.recentDoses].slice(0, RECENT_DOSE_COUNT);
     this.changes.emit({ dose, isDeleted: false });
     return write;
@@ -45,21 +47,18 @@ export class DoseRecorder {
     this.recentDoses = this.recentDoses.map((entry) =>
       entry.id === dose.id ? updatedDose : entry,
     );
-    void this.enqueueWrite(() => this.repository.updateProgress(updatedDose));
+    void this.storageQueue.enqueueOperation(() =>
+      this.repository.updateProgress(updatedDose),
+    );
     this.changes.emit({ dose: updatedDose, isDeleted: false });
     return updatedDose;
   }
 
   deleteDose(dose: DoseEvent): void {
     this.recentDoses = this.recentDoses.filter((entry) => entry.id !== dose.id);
-    void this.enqueueWrite(() => this.repository.deleteDose(dose));
+    void this.storageQueue.enqueueOperation(() =>
+      this.repository.deleteDose(dose),
+    );
     this.changes.emit({ dose, isDeleted: true });
-  }
-
-  /** expo-sqlite does not promise to run concurrent statements in order. */
-  private enqueueWrite(write: () => Promise<void>): Promise<void> {
-    const result = this.lastWrite.then(write);
-    this.lastWrite = result.catch(ignoreReportedFailure);
-    return result;
   }
 }

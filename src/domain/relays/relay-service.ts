@@ -1,6 +1,6 @@
 import isEqual from "lodash/isEqual";
 import { createStore } from "zustand/vanilla";
-import { ignoreReportedFailure } from "@/domain/common/storage-failure";
+import { StorageQueue } from "@/domain/common/storage-queue";
 import type { InfoReply, ModuleLink } from "@/domain/link/module-link";
 import type { CommandOutcome } from "@/domain/protocol/command";
 import { parseRelayState } from "@/domain/protocol/command-ack";
@@ -24,7 +24,7 @@ export class RelayService {
   /** By channel index, the sequence number of the last acknowledged command. */
   private readonly ackSequences = new Map<number, number>();
   private readonly removeInfoListener;
-  private pendingSave: Promise<void> = Promise.resolve();
+  private readonly storageQueue = new StorageQueue();
 
   constructor(
     private readonly moduleId: string,
@@ -90,9 +90,9 @@ export class RelayService {
   private applyStates(states: boolean[]): void {
     if (isEqual(states, this.states)) return;
     this.publishChannels(states);
-    this.pendingSave = this.pendingSave
-      .then(() => this.repository.saveStates(this.moduleId, states))
-      .catch(ignoreReportedFailure);
+    void this.storageQueue.enqueueOperation(() =>
+      this.repository.saveStates(this.moduleId, states),
+    );
   }
 
   private publishChannels(states: boolean[]): void {

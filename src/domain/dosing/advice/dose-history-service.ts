@@ -1,7 +1,7 @@
 import find from "lodash/find";
 import unionBy from "lodash/unionBy";
 import { createStore } from "zustand/vanilla";
-import { ignoreReportedFailure } from "@/domain/common/storage-failure";
+import { StorageQueue } from "@/domain/common/storage-queue";
 import type { DoseEvent, Pump } from "@/domain/dosing/dose-event";
 import type { DoseChange } from "@/domain/dosing/dose-recorder";
 import { ClockJumpDetector } from "./clock-jump-detector";
@@ -39,7 +39,7 @@ export class DoseHistoryService {
     disturbances: [],
   }));
   private readonly clock = new ClockJumpDetector();
-  private lastOperation: Promise<void> = Promise.resolve();
+  private readonly storageQueue = new StorageQueue();
 
   constructor(private readonly repository: DoseHistoryRepository) {}
 
@@ -53,7 +53,7 @@ export class DoseHistoryService {
 
   /** Reloads the responses too, since a back-dated or deleted entry changes which are valid. */
   reloadDisturbances(): Promise<void> {
-    return this.enqueueOperation(async () => {
+    return this.storageQueue.enqueueOperation(async () => {
       const [disturbances, responses] = await Promise.all([
         this.repository.listDisturbances(getHistoryStartMs()),
         this.repository.listResponses(),
@@ -90,7 +90,7 @@ export class DoseHistoryService {
     this.store.setState(({ responses }) => ({
       responses: [measurement, ...responses],
     }));
-    void this.enqueueOperation(() =>
+    void this.storageQueue.enqueueOperation(() =>
       this.repository.saveMeasurement(measurement),
     );
     void this.reloadDisturbances();
@@ -98,7 +98,7 @@ export class DoseHistoryService {
 
   /** Rejects, and changes nothing, when the write fails. */
   resetLearning(pumps: readonly Pump[]): Promise<void> {
-    return this.enqueueOperation(async () => {
+    return this.storageQueue.enqueueOperation(async () => {
       await this.repository.deleteResponses(pumps);
       this.store.setState(({ doses, responses }) => ({
         responses: responses.filter(({ pump }) => !pumps.includes(pump)),
@@ -154,13 +154,6 @@ export class DoseHistoryService {
         dose.id === id ? { ...dose, ...changes } : dose,
       ),
     }));
-  }
-
-  /** In order, so that a reload never overwrites the result of a later write. */
-  private enqueueOperation(operation: () => Promise<void>): Promise<void> {
-    const result = this.lastOperation.then(operation);
-    this.lastOperation = result.catch(ignoreReportedFailure);
-    return result;
   }
 }
 

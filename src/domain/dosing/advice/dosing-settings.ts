@@ -1,6 +1,6 @@
 import merge from "lodash/merge";
 import { createStore } from "zustand/vanilla";
-import { ignoreReportedFailure } from "@/domain/common/storage-failure";
+import { StorageQueue } from "@/domain/common/storage-queue";
 import type { Pump } from "@/domain/dosing/dose-event";
 
 export type DosingSettings = {
@@ -40,7 +40,7 @@ export interface DosingSettingsRepository {
 /** One module's dosing settings. */
 export class DosingSettingsService {
   readonly store = createStore(() => DEFAULT_DOSING_SETTINGS);
-  private lastWrite: Promise<void> = Promise.resolve();
+  private readonly storageQueue = new StorageQueue();
 
   constructor(private readonly repository: DosingSettingsRepository) {}
 
@@ -51,7 +51,7 @@ export class DosingSettingsService {
 
   /** Rejects, and changes nothing, when the write fails. */
   updateSettings(changes: DosingSettingsChanges): Promise<void> {
-    return this.enqueueWrite(async () => {
+    return this.storageQueue.enqueueOperation(async () => {
       await this.repository.saveSettings(this.mergeChanges(changes));
       this.applyChanges(changes);
     });
@@ -60,7 +60,7 @@ export class DosingSettingsService {
   /** Applies before the write, so that the stepper never waits for storage. */
   setRunSec(pump: Pump, runSec: number): void {
     this.applyChanges({ runSec: { [pump]: runSec } });
-    void this.enqueueWrite(() =>
+    void this.storageQueue.enqueueOperation(() =>
       this.repository.saveSettings(this.store.getState()),
     );
   }
@@ -71,11 +71,5 @@ export class DosingSettingsService {
 
   private applyChanges(changes: DosingSettingsChanges): void {
     this.store.setState(this.mergeChanges(changes));
-  }
-
-  private enqueueWrite(write: () => Promise<void>): Promise<void> {
-    const result = this.lastWrite.then(write);
-    this.lastWrite = result.catch(ignoreReportedFailure);
-    return result;
   }
 }

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { spacing } from "@/design-system";
+import { spacing } from "../tokens";
 
 /** A card's first line: a title and a pill, which wraps under it when both do not fit. */
 export function CardTitleRow({
