@@ -5,7 +5,6 @@ import {
   type ReactNode,
   use,
   useMemo,
-  useState,
 } from "react";
 import { I18nextProvider } from "react-i18next";
 import { createTranslator } from "./create-translator";
@@ -18,8 +17,11 @@ export function LocaleProvider({
 }: {
   children: ReactNode;
 }): ReactElement {
-  const [translator] = useState(createTranslator);
   const [{ languageTag }] = useLocales();
+  const translator = useMemo(
+    () => createTranslator(languageTag),
+    [languageTag],
+  );
   const [calendar] = useCalendars();
   // `calendar` also changes with the time zone, which an Intl formatter fixes at construction.
   const formatters = useMemo(

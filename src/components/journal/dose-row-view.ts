@@ -44,7 +44,8 @@ function formatAmount(
       ? t("journal.dose.partialRunTime", { actualSec, requestedSec })
       : t("journal.dose.runTime", { requestedSec });
   const volumeMl = getDoseVolumeMl(dose);
-  if (volumeMl === null) return runTime;
+  // A pump that did not stop may have delivered any amount.
+  if (volumeMl === null || dose.failure === "stopNotConfirmed") return runTime;
   const volume = t("journal.volume.mL", {
     volume: formatVolume(volumeMl, formatters),
   });

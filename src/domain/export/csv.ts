@@ -14,12 +14,16 @@ const DELIMITERS: Record<DecimalSeparator, string> = { ".": ",", ",": ";" };
 /** Some spreadsheets split at all of these, whichever the file uses. */
 const ANY_DELIMITER = /[,;\t]/;
 const FORMULA_PREFIX = /^[=+\-@\t\r]/;
+/** Text that a spreadsheet would convert to a number, a date or a time, such as "5,8" or "1/2". */
+const NUMERIC_TEXT = /^[.,(]?\d[\d\s.,:/%)e+-]*$/i;
 
 // papaparse's `escapeFormulae` would also escape "-1,5", which is a number here.
 function formatCell(cell: CsvCell, separator: DecimalSeparator): string {
   if (cell === null) return "";
   if (typeof cell === "number") return String(cell).replace(".", separator);
-  return FORMULA_PREFIX.test(cell) ? `'${cell}` : cell;
+  return FORMULA_PREFIX.test(cell) || NUMERIC_TEXT.test(cell)
+    ? `'${cell}`
+    : cell;
 }
 
 /** Each row ends with a line break, so that results can be concatenated. `rows` must not be empty. */

@@ -27,6 +27,7 @@ export const calibration = {
     unconfirmed: "Last calibration not confirmed",
     probeError: "Check the probe",
     ungraded: "Calibration",
+    recalibrate: "Calibrate the probe",
     good: "Probe is healthy",
     clean: "Clean the probe",
     replace: "Replace the probe",

@@ -1,6 +1,6 @@
 export const dosing = {
   pump: { phUp: "pH Up", phDown: "pH Down", nutrient: "Nutrient" },
-  seconds: "{{seconds}} s",
+  seconds: "{{seconds}}\u00a0s",
   millilitres: "{{volume}} mL",
   dose: "Dose",
   dosePump: "Dose {{pump}}",

@@ -74,9 +74,9 @@ export const history = {
   },
   purge: {
     title_one: "Delete {{count}} reading?",
-    title_other: "Delete {{count}} readings?",
+    title_other: "Delete {{count, number}} readings?",
     readings_one: "{{count}} reading",
-    readings_other: "{{count}} readings",
+    readings_other: "{{count, number}} readings",
     shortenBody:
       "Everything saved before {{time}} will be deleted for good. To keep a copy, export it from the module's settings first.",
     noticeTitle: "Old readings are due to be deleted",

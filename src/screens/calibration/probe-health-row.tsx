@@ -21,7 +21,7 @@ export function ProbeHealthRow({ probe }: { probe: Probe }): ReactElement {
   const { hardwareId } = useModuleServices();
   const summary = useProbeSummary(probe);
   const hasProbeError = useHasProbeError(probe);
-  const titleKey = hasProbeError ? "probeError" : (summary.grade ?? "ungraded");
+  const titleKey = hasProbeError ? "probeError" : getSummaryTitleKey(summary);
   return (
     <ListRow
       icon="science"
@@ -31,6 +31,14 @@ export function ProbeHealthRow({ probe }: { probe: Probe }): ReactElement {
       onPress={() => navigation.navigate("Calibrate", { hardwareId })}
     />
   );
+}
+
+function getSummaryTitleKey(
+  summary: ProbeSummary,
+): NonNullable<ProbeSummary["grade"]> | "recalibrate" | "ungraded" {
+  const { grade } = summary;
+  if (grade && grade !== "good") return grade;
+  return needsCalibration(summary) ? "recalibrate" : (grade ?? "ungraded");
 }
 
 function getSummaryTone(summary: ProbeSummary): Tone {

@@ -69,6 +69,10 @@ it.each([
     { result: "stopped", actualSec: 12, flowRateMlPerSec: 1.2 },
   ],
   [
+    "Nutrient · 20 s | Stop not confirmed | failed",
+    { result: "failed", failure: "stopNotConfirmed", flowRateMlPerSec: 1.2 },
+  ],
+  [
     "Nutrient · 20 s (up to 24 mL) | May have run | failed",
     {
       result: "failed",

@@ -1,8 +1,11 @@
 import { formatCsvRows } from "../csv";
 
-it.each(["=1+1", "+1", "-5", "@SUM(A1)"])("escapes the text %j", (text) => {
-  expect(formatCsvRows([[text]], ".")).toBe(`'${text}\r\n`);
-});
+it.each(["=1+1", "+1", "-5", "@SUM(A1)", "5.8", "1/2", "007"])(
+  "escapes the text %j",
+  (text) => {
+    expect(formatCsvRows([[text]], ".")).toBe(`'${text}\r\n`);
+  },
+);
 
 it("escapes a formula that spans several lines", () => {
   expect(formatCsvRows([["=1\n+1"]], ".")).toBe(`"'=1\n+1"\r\n`);
