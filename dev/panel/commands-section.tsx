@@ -5,12 +5,12 @@ import {
   ChoiceRow,
   ControlRow,
   PanelSection,
-  type SectionProps,
+  type PanelTargets,
 } from "./panel-controls";
 
 const FAULT_COMMANDS = ["dose", "stop", "relay", "cal_commit"];
 
-export function CommandsSection({ module }: SectionProps): ReactNode {
+export function CommandsSection({ module }: PanelTargets): ReactNode {
   const { acks } = module;
   const latestCommands = module
     .getReceivedCommands()

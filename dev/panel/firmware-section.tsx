@@ -4,13 +4,13 @@ import {
   ChoiceRow,
   ControlRow,
   PanelSection,
-  type SectionProps,
+  type PanelTargets,
 } from "./panel-controls";
 
 export function FirmwareSection({
   simulator,
   module,
-}: SectionProps): ReactNode {
+}: PanelTargets): ReactNode {
   const { releaseSource, network, battery } = simulator.firmware;
   return (
     <PanelSection

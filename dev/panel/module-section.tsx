@@ -5,12 +5,12 @@ import {
   ChoiceRow,
   ControlRow,
   PanelSection,
-  type SectionProps,
+  type PanelTargets,
 } from "./panel-controls";
 
 const UNNOTICED_POWER_LOSS_MS = 5000;
 
-type ModuleSectionProps = SectionProps & {
+type ModuleSectionProps = PanelTargets & {
   onSelectModule: (module: FakeModule) => void;
 };
 

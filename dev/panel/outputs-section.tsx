@@ -4,12 +4,12 @@ import {
   ChoiceRow,
   ControlRow,
   PanelSection,
-  type SectionProps,
+  type PanelTargets,
 } from "./panel-controls";
 
 const FOREIGN_DOSE_SEC = 20;
 
-export function OutputsSection({ module }: SectionProps): ReactNode {
+export function OutputsSection({ module }: PanelTargets): ReactNode {
   const { pumps } = module;
   const pump = pumps.getStatus();
   const relayStates = module.getRelayStates();

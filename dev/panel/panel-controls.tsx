@@ -11,7 +11,7 @@ import {
 } from "@/design-system";
 import type { Simulator } from "../simulator";
 
-export type SectionProps = { simulator: Simulator; module: FakeModule };
+export type PanelTargets = { simulator: Simulator; module: FakeModule };
 
 /** The fakes are plain mutable objects, so each control re-renders the panel after a press. */
 export const RefreshPanelContext = createContext<() => void>(() => {});

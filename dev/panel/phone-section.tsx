@@ -5,10 +5,10 @@ import {
   ChoiceRow,
   ControlRow,
   PanelSection,
-  type SectionProps,
+  type PanelTargets,
 } from "./panel-controls";
 
-export function PhoneSection({ simulator }: SectionProps): ReactNode {
+export function PhoneSection({ simulator }: PanelTargets): ReactNode {
   const { phone } = simulator;
   const { bleCentral, permissions, appState, keepAwake } = phone;
   const { database } = simulator.storage;

@@ -8,7 +8,7 @@ import {
   ChoiceRow,
   ControlRow,
   PanelSection,
-  type SectionProps,
+  type PanelTargets,
 } from "./panel-controls";
 
 const SHARED_LOCATIONS: [string, ProbeLocation][] = [
@@ -21,7 +21,7 @@ const SHARED_CONDITIONS: [string, EcProbeCondition][] = [
   ["Worn", "worn"],
 ];
 
-export function ProbesSection({ module }: SectionProps): ReactNode {
+export function ProbesSection({ module }: PanelTargets): ReactNode {
   const { probes } = module;
   return (
     <PanelSection

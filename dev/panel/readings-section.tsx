@@ -6,7 +6,7 @@ import {
   ChoiceRow,
   ControlRow,
   PanelSection,
-  type SectionProps,
+  type PanelTargets,
 } from "./panel-controls";
 
 const QUEUED_FRAME_COUNT = 300;
@@ -30,7 +30,7 @@ const FRAME_OPTIONS: [string, Payload | null][] = [
   ["Cut off", '{"ph":6.12,"ec":1.84'],
 ];
 
-export function ReadingsSection({ module }: SectionProps): ReactNode {
+export function ReadingsSection({ module }: PanelTargets): ReactNode {
   const { ph, ecMsCm, tempC } = module.reservoir.getValues();
   return (
     <PanelSection

@@ -3,10 +3,10 @@ import {
   Chip,
   ControlRow,
   PanelSection,
-  type SectionProps,
+  type PanelTargets,
 } from "./panel-controls";
 
-export function ScenarioSection({ simulator }: SectionProps): ReactNode {
+export function ScenarioSection({ simulator }: PanelTargets): ReactNode {
   return (
     <PanelSection title="Scenario">
       <ControlRow label="Replace all data">
