@@ -59,11 +59,13 @@ function formatResponse(
 ): string | null {
   if (valueBefore === null || valueAfter === null) return null;
   const sensor = PUMP_SENSORS[pump];
-  const { formatValue } = sensorFormats[sensor];
-  return [
+  const { formatValue, appendUnit, unit } = sensorFormats[sensor];
+  const change = [
     t(`readings.sensor.${sensor}`),
     formatValue(valueBefore),
     "→",
     formatValue(valueAfter),
   ].join("\u00a0");
+  // A ppm or CF figure means nothing without its scale.
+  return unit.id === "mScm" ? change : appendUnit(change);
 }

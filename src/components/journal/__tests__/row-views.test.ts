@@ -94,7 +94,7 @@ it.each([
     { pump: "phDown", valueBefore: 6.63, valueAfter: 6.21 },
   ],
   [
-    "Nutrient · 20 s | EC 810 → 920 | done",
+    "Nutrient · 20 s | EC 810 → 920 ppm 500 | done",
     { valueBefore: 1.62, valueAfter: 1.84 },
   ],
   ["Nutrient · 20 s | Flow measurement | done", { kind: "flowMeasurement" }],
