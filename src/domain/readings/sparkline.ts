@@ -2,7 +2,7 @@ import { MS_PER_MINUTE } from "@/domain/common/time";
 
 export type SparklinePoint = { takenAt: number; value: number };
 
-const SPARKLINE_DURATION_MS = 10 * MS_PER_MINUTE;
+export const SPARKLINE_DURATION_MS = 10 * MS_PER_MINUTE;
 /** One point per interval is about one per 3 points of a tile's width. */
 export const SPARKLINE_INTERVAL_MS = 5000;
 
