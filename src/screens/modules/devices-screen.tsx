@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect } from "react";
+import { type ReactElement, useDeferredValue, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
@@ -16,6 +16,9 @@ import { PurgeNotice } from "@/screens/history/purge-notice";
 import { BluetoothNotice } from "./bluetooth-notice";
 import { SavedModuleRow } from "./saved-module-row";
 
+/** Enough to fill the tallest phone. The other rows render after the first commit. */
+const INITIAL_ROW_COUNT = 5;
+
 export function DevicesScreen({
   navigation,
 }: StackScreenProps<"Devices">): ReactElement {
@@ -25,6 +28,7 @@ export function DevicesScreen({
     savedModules.store,
     useShallow(({ modules }) => modules.map((module) => module.hardwareId)),
   );
+  const rowCount = useDeferredValue(Infinity, INITIAL_ROW_COUNT);
 
   // This screen stays mounted at the bottom of the stack, so this runs once per launch.
   useEffect(() => {
@@ -55,7 +59,7 @@ export function DevicesScreen({
     >
       <BluetoothNotice />
       <PurgeNotice />
-      {hardwareIds.map((hardwareId) => (
+      {hardwareIds.slice(0, rowCount).map((hardwareId) => (
         <ModuleScope key={hardwareId} hardwareId={hardwareId}>
           <SavedModuleRow />
         </ModuleScope>
