@@ -11,7 +11,7 @@ const OVERRUN_AFTER_MS = 3000;
 
 export type ActiveDose = {
   dose: DoseEvent;
-  phase: /** The attempt is being stored, or its command has no outcome yet. */
+  phase: /** The command has no outcome yet. */
     | "starting"
     /** The module confirmed the run. Only this phase has a countdown. */
     | "running"

@@ -32,14 +32,16 @@ export class DoseRecorder {
     return this.recentDoses.find((dose) => dose.commandId === commandId);
   }
 
-  /** Resolves once the entry is stored. */
-  insertDose(dose: DoseEvent): Promise<void> {
-    const write = this.storageQueue.enqueueOperation(() =>
+  /** Resolves once the entry is stored. Listeners learn of it from `publishDose`. */
+  storeDose(dose: DoseEvent): Promise<void> {
+    return this.storageQueue.enqueueOperation(() =>
       this.repository.insertDose(dose),
     );
+  }
+
+  publishDose(dose: DoseEvent): void {
     this.recentDoses = [dose, ...this.recentDoses].slice(0, RECENT_DOSE_COUNT);
     this.changes.emit({ dose, isDeleted: false });
-    return write;
   }
 
   updateProgress(dose: DoseEvent, progress: DoseProgress): DoseEvent {

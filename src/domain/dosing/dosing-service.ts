@@ -29,6 +29,7 @@ export class DosingService {
   readonly store;
   private readonly tracker: PumpTracker;
   private readonly removeStoreListener;
+  private isStoring = false;
   private pendingStart: Promise<DoseOutcome> | null = null;
   private pendingStop: Promise<CommandOutcome> | null = null;
 
@@ -42,7 +43,7 @@ export class DosingService {
 
   /** Whether a pump is running or may be. */
   get canStop(): boolean {
-    return this.tracker.mayBeRunning;
+    return this.isStoring || this.tracker.mayBeRunning;
   }
 
   async loadDoses(): Promise<void> {
@@ -53,7 +54,7 @@ export class DosingService {
 
   async startDose(request: DoseRequest): Promise<DoseOutcome> {
     const { availability, createId, moduleId } = this.options;
-    const reason = availability.blockReason;
+    const reason = this.isStoring ? "pumpBusy" : availability.blockReason;
     if (reason) return { status: "blocked", reason };
     const dose = createRequestedDose(createId(), moduleId, request);
     this.pendingStart = this.storeAndSendDose(dose);
@@ -77,7 +78,26 @@ export class DosingService {
     this.tracker.dispose();
   }
 
+  /** Changes no store before the write, so that no render delays it. */
   private async storeAndSendDose(dose: DoseEvent): Promise<DoseOutcome> {
+    const { availability, recorder } = this.options;
+    this.isStoring = true;
+    const isStored = await applyTimeout(
+      recorder.storeDose(dose),
+      STORE_TIMEOUT_MS,
+    ).then(
+      () => true,
+      () => false,
+    );
+    this.isStoring = false;
+    const reason = availability.blockReason;
+    if (isStored && !reason) return this.sendDose(dose);
+    recorder.deleteDose(dose);
+    if (this.store.getState().isStopping) return { status: "cancelled" };
+    return reason ? { status: "blocked", reason } : { status: "notStored" };
+  }
+
+  private async sendDose(dose: DoseEvent): Promise<CommandOutcome> {
     const { tracker } = this;
     const { recorder } = this.options;
     const startedAtMs = performance.now();
@@ -85,14 +105,13 @@ export class DosingService {
       startedAtMs,
       endsAtMs: performance.now() + dose.requestedSec * MS_PER_SECOND,
     });
-    tracker.setActiveDose({ dose, phase: "starting", ...getTiming() });
-    const outcome = await applyTimeout(
-      recorder.insertDose(dose),
-      STORE_TIMEOUT_MS,
-    ).then(
-      () => this.sendDose(dose),
-      (): DoseOutcome => ({ status: "notStored" }),
+    const sending = tracker.sendPumpCommand(
+      { cmd: "dose", pump: dose.pump, sec: dose.requestedSec },
+      dose.commandId,
     );
+    recorder.publishDose(dose);
+    tracker.setActiveDose({ dose, phase: "starting", ...getTiming() });
+    const outcome = await sending;
     if (outcome.status === "acknowledged") {
       tracker.trackRunningDose(dose, getTiming());
       // The link can have dropped between the ack and this line.
@@ -104,14 +123,6 @@ export class DosingService {
       tracker.setActiveDose(null);
     }
     return outcome;
-  }
-
-  private async sendDose(dose: DoseEvent): Promise<DoseOutcome> {
-    if (this.store.getState().isStopping) return { status: "cancelled" };
-    return this.tracker.sendPumpCommand(
-      { cmd: "dose", pump: dose.pump, sec: dose.requestedSec },
-      dose.commandId,
-    );
   }
 
   private async sendStop(): Promise<CommandOutcome> {

@@ -1,6 +1,5 @@
 import { createStore } from "zustand/vanilla";
 import type { RemoveListener } from "@/domain/common/emitter";
-import { ignoreReportedFailure } from "@/domain/common/storage-failure";
 import type { TimerHandle } from "@/domain/common/time";
 import type { InfoReply, ModuleLink } from "@/domain/link/module-link";
 import type { Command, CommandOutcome } from "@/domain/protocol/command";
@@ -123,7 +122,8 @@ export class PumpTracker {
     if (!dose) {
       const { createId, moduleId } = this.options;
       dose = createExternalDose(createId(), moduleId, report);
-      this.recorder.insertDose(dose).catch(ignoreReportedFailure);
+      void this.recorder.storeDose(dose);
+      this.recorder.publishDose(dose);
     }
     if (!shouldPumpBeOff(dose, report, Date.now())) {
       this.applyReportedTiming(dose, report, requestedAtMs);

@@ -91,19 +91,20 @@ export class DoseAdvisor {
   }
 
   /** Starts `dose` if the module is free. The caller has confirmed any safeguard. */
-  startDose(dose: PlannedDose): Promise<DoseOutcome> {
-    const { dosing, availability } = this.options;
+  async startDose(dose: PlannedDose): Promise<DoseOutcome> {
+    const { dosing } = this.options;
     const { pump, runSec } = dose;
     const context = this.getContext();
-    const isFree = availability.blockReason === null;
-    const outcome = dosing.startDose({
+    const outcome = await dosing.startDose({
       pump,
       requestedSec: runSec,
       flowRateMlPerSec: this.settings.store.getState().flowRateMlPerSec[pump],
       valueBefore: getValueBefore(context, pump),
     });
+    const isGiven =
+      outcome.status === "acknowledged" || outcome.status === "timeout";
     const doseId = dosing.store.getState().activeDose?.dose.id;
-    if (isFree && doseId && pump === "nutrient") {
+    if (isGiven && doseId && pump === "nutrient") {
       const kinds = findSafeguards(context, dose).map(({ kind }) => kind);
       const coversLowEc = kinds.includes("lowEc");
       if (coversLowEc || kinds.includes("mixing")) {
