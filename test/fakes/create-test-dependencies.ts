@@ -32,14 +32,15 @@ type TestDependencyOptions = {
   modules?: FakeModule[];
   /** The number of connect attempts that `bleCentral` keeps. */
   historyLimit?: number;
+  database?: FakeDatabase;
 };
 
 /** A fresh install, with permission granted and Bluetooth on. Node only. */
 export function createTestDependencies({
   modules = [new FakeModule()],
   historyLimit,
+  database = new FakeDatabase(),
 }: TestDependencyOptions = {}): TestDependencies {
-  const database = new FakeDatabase();
   return {
     ...createFakeFirmwareDependencies(),
     bleCentral: new FakeBleCentral(modules, historyLimit),

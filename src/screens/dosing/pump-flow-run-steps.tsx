@@ -126,7 +126,11 @@ function useFlowRun(pump: Pump, runSec: number): FlowRun {
   const [commandId, setCommandId] = useState<string>();
 
   const startRun = async (): Promise<void> => {
-    const outcome = await dosing.startDose({ pump, requestedSec: runSec, kind: "flowMeasurement" });
+    const outcome = await dosing.startDose({
+      pump,
+      requestedSec: runSec,
+      kind: "flowMeasurement",
+    });
     reportOutcome(outcome);
     const dose = dosing.store.getState().activeDose?.dose;
     if (dose?.kind === "flowMeasurement") setCommandId(dose.commandId);
