@@ -13,6 +13,7 @@ import { StabilityBadge } from "./stability-badge";
 
 /** Below this window width, the note beside an EC value needs the smaller type to stay on one line. */
 const NARROW_WIDTH = 360;
+const ASIDE_MIN_WIDTH = 94;
 
 type SensorTileProps = {
   view: SensorView;
@@ -28,7 +29,8 @@ export function SensorTile({
 }: SensorTileProps): ReactElement {
   const { t } = useTranslation();
   const note = getSensorNote(view, t, useFormatters(), Date.now());
-  const isNarrow = useWindowDimensions().width < NARROW_WIDTH;
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width < NARROW_WIDTH;
   const tone = getSensorTone(view);
   const isError = view.kind === "probeError";
   const hasBadge = view.kind === "live";
@@ -80,7 +82,9 @@ export function SensorTile({
                 )}
               </AppText>
             </View>
-            <View style={styles.aside}>
+            <View
+              style={[styles.aside, { flexBasis: ASIDE_MIN_WIDTH * fontScale }]}
+            >
               {hasBadge && <StabilityBadge isStable={view.isStable} />}
               <AppText
                 variant={isNarrow ? "detailSmall" : "detail"}
@@ -115,9 +119,8 @@ const styles = StyleSheet.create({
   unit: { letterSpacing: 0 },
   aside: {
     flexGrow: 1,
-    flexBasis: 84,
     alignItems: "flex-end",
     gap: spacing.sm,
   },
-  level: { flexGrow: 1, minHeight: 44 },
+  level: { flexGrow: 1, minHeight: 40, marginTop: spacing.xs },
 });
