@@ -156,7 +156,7 @@ test("export", async ({ app, page }) => {
     });
   });
   await pressButton(page, "Export CSV");
-  await expect(page.getByText(/^1500 of/)).toBeVisible();
+  await expect(page.getByText(/^1,500 of/)).toBeVisible();
   await app.capture("export-progress");
   await app.advanceTime(60_000);
   await expect(page.getByText("Couldn't export")).toBeVisible();
