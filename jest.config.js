@@ -3,6 +3,9 @@ const {
   createNodeProject,
 } = require("./test/support/jest-projects");
 
+// A zone with an offset and daylight saving time, so that no test passes only in UTC.
+process.env.TZ = "America/New_York";
+
 // The extension selects the project: `.test.ts` runs in plain Node, and
 // `.test.tsx` under both platform presets.
 module.exports = {

@@ -141,6 +141,34 @@ describe.each([-86_400_000, -3_600_000, 3_600_000])(
   },
 );
 
+describe.each([
+  ["starts", "2027-03-14T07:00:00Z"],
+  ["ends", "2027-11-07T06:00:00Z"],
+])("when daylight saving time %s", (_description, changeTime) => {
+  async function startDoseBeforeChange(marginMs) {
+    jest.setSystemTime(Date.parse(changeTime) - marginMs);
+    await startTenSecondDose();
+    return new Date().getTimezoneOffset();
+  }
+
+  it("mid-dose, the countdown stays right", async () => {
+    const offsetAtStart = await startDoseBeforeChange(4000);
+
+    await advanceTimers(4250);
+
+    expect(new Date().getTimezoneOffset()).not.toBe(offsetAtStart);
+    expect(screen.getByText("6 s left of 10")).toBeOnTheScreen();
+  });
+
+  it("mid-mixing, the time to go stays right", async () => {
+    await startDoseBeforeChange(60_000);
+
+    await advanceTimers(10_000 + 150_000);
+
+    expect(screen.getByText(/^Mixing · 2:[23]\d to go/)).toBeOnTheScreen();
+  });
+});
+
 describe("a full disk", () => {
   it("is reported to the grower", async () => {
     const { dependencies } = await renderDashboard();

@@ -11,7 +11,7 @@ import {
 import { describeSensorValue, type SensorView } from "./sensor-view";
 import { StabilityBadge } from "./stability-badge";
 
-/** Below this window width, the note beside an EC value needs the smaller type to stay on one line. */
+/** Below this window width, at 100% text size, the unit moves to the label to leave room for the note. */
 const NARROW_WIDTH = 360;
 const ASIDE_MIN_WIDTH = 94;
 
@@ -30,7 +30,8 @@ export function SensorTile({
   const { t } = useTranslation();
   const note = getSensorNote(view, t, useFormatters(), Date.now());
   const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width < NARROW_WIDTH;
+  const isNarrow = width < NARROW_WIDTH * fontScale;
+  const { unitLabel } = view.format;
   const tone = getSensorTone(view);
   const isError = view.kind === "probeError";
   const hasBadge = view.kind === "live";
@@ -43,6 +44,7 @@ export function SensorTile({
       }
     >
       {t(`readings.sensorLabel.${view.sensor}`)}
+      {isNarrow && unitLabel !== "" && ` · ${unitLabel}`}
     </AppText>
   );
 
@@ -71,13 +73,13 @@ export function SensorTile({
               {label}
               <AppText variant="metric" color={getValueColor(view)}>
                 {view.valueText}
-                {view.format.unitLabel !== "" && (
+                {!isNarrow && unitLabel !== "" && (
                   <AppText
                     variant="rowTitle"
                     color="textSubdued"
                     style={styles.unit}
                   >
-                    {` ${view.format.unitLabel}`}
+                    {` ${unitLabel}`}
                   </AppText>
                 )}
               </AppText>
@@ -87,7 +89,7 @@ export function SensorTile({
             >
               {hasBadge && <StabilityBadge isStable={view.isStable} />}
               <AppText
-                variant={isNarrow ? "detailSmall" : "detail"}
+                variant="detail"
                 align="right"
                 color={view.deviation ? "warning" : "textSubdued"}
               >
