@@ -109,7 +109,7 @@ const styles = StyleSheet.create({
   content: {
     flexDirection: "row",
     flexWrap: "wrap",
-    columnGap: spacing.xs,
+    columnGap: spacing.sm,
     paddingHorizontal: spacing.gutter,
     paddingTop: 15,
   },
