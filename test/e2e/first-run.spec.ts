@@ -1,4 +1,5 @@
 import { expect, test } from "./support/fixtures";
+import { swipeModuleRow } from "./support/swipe-module-row";
 
 test("goes from first run to a dose and a switched relay", async ({
   app,
@@ -38,12 +39,8 @@ test("renames a module by a swipe, and keeps the name after a reload", async ({
   page,
 }) => {
   await app.open("?scenario=demo");
-  const { y } = await page.getByText("Tomatoes").boundingBox();
 
-  await page.mouse.move(300, y + 40);
-  await page.mouse.down();
-  await page.mouse.move(80, y + 40, { steps: 12 });
-  await page.mouse.up();
+  await swipeModuleRow(page, "Tomatoes");
   await page.getByRole("button", { name: "Rename", exact: true }).click();
   await page.getByLabel("Name", { exact: true }).fill("Cherry tomatoes");
   await page.getByRole("button", { name: "Save" }).click();

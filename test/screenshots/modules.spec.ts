@@ -1,3 +1,4 @@
+import { swipeModuleRow } from "../e2e/support/swipe-module-row";
 import { expect, test } from "./support/fixtures";
 
 const LONGEST_NICKNAME = "Greenhouse west wall NFT channel";
@@ -92,14 +93,21 @@ test("devices", async ({ app }) => {
   await app.open("?scenario=demo");
   await expect(app.page.getByText("Disconnected")).toBeVisible();
   await app.capture("devices");
-  await pressButton(app, "Rename or remove Tomatoes");
+  await swipeModuleRow(app.page, "Tent A");
   await app.advanceTime(1000);
+  await pressButton(app, "Rename or remove Tomatoes");
   await app.capture("devices-actions");
-  await pressButton(app, /^Remove$/);
+  await app.page
+    .getByRole("button", { name: /^Remove$/ })
+    .last()
+    .click();
   await app.capture("devices-remove");
   await pressButton(app, "Cancel");
   await pressButton(app, "Rename or remove Tomatoes");
-  await pressButton(app, /^Rename$/);
+  await app.page
+    .getByRole("button", { name: /^Rename$/ })
+    .last()
+    .click();
   await app.capture("devices-rename");
 });
 

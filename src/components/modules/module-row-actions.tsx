@@ -12,7 +12,8 @@ export type ModuleAction = (typeof MODULE_ACTIONS)[number];
 type ModuleRowActionsProps = {
   nickname: string;
   onAction: (action: ModuleAction) => void;
-  children: ReactNode;
+  /** `isSwiped` is true from the start of a swipe until it closes. The row must ignore presses then. */
+  children: (isSwiped: boolean) => ReactNode;
 };
 
 /** Reveals Rename and Remove beside the row on a swipe, or under it on a tap of its corner button. */
@@ -53,7 +54,7 @@ export function ModuleRowActions({
           </View>
         )}
       >
-        {children}
+        {children(isSwiped)}
         <TouchTarget
           role="button"
           aria-label={t("modules.devices.actions", { nickname })}

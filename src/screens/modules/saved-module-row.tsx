@@ -40,26 +40,31 @@ export function SavedModuleRow(): ReactElement {
   return (
     <>
       <ModuleRowActions nickname={nickname} onAction={setSheet}>
-        <Surface onPress={openModule} style={styles.card}>
-          <View style={styles.titleRow}>
-            <AppText variant="cardTitle" style={styles.title}>
-              {nickname}
+        {(isSwiped) => (
+          <Surface disabled={isSwiped} onPress={openModule} style={styles.card}>
+            <View style={styles.titleRow}>
+              <AppText variant="cardTitle" style={styles.title}>
+                {nickname}
+              </AppText>
+              <ConnectionPill state={state} placement="list" />
+            </View>
+            <AppText variant="detail" color="textSubdued">
+              {t("modules.devices.summary", {
+                age: formatAge(
+                  state === "connected" ? nowMs : lastSeenAt,
+                  nowMs,
+                ),
+                version: firmwareVersion,
+              })}
             </AppText>
-            <ConnectionPill state={state} placement="list" />
-          </View>
-          <AppText variant="detail" color="textSubdued">
-            {t("modules.devices.summary", {
-              age: formatAge(state === "connected" ? nowMs : lastSeenAt, nowMs),
-              version: firmwareVersion,
-            })}
-          </AppText>
-          <Divider />
-          <View style={styles.readings}>
-            {SENSORS.map((sensor) => (
-              <LiveCompactReading key={sensor} sensor={sensor} />
-            ))}
-          </View>
-        </Surface>
+            <Divider />
+            <View style={styles.readings}>
+              {SENSORS.map((sensor) => (
+                <LiveCompactReading key={sensor} sensor={sensor} />
+              ))}
+            </View>
+          </Surface>
+        )}
       </ModuleRowActions>
       {sheet === "rename" && <RenameModuleSheet onClose={closeSheet} />}
       {sheet === "remove" && <RemoveModuleSheet onClose={closeSheet} />}
