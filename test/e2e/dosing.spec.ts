@@ -34,14 +34,19 @@ test("keeps one Stop button in view on a small phone", async ({
   await app.controlSimulator((simulator) =>
     simulator.setReadingFrame('{"ph":6.1,"ec":1.25,"t":21.4,"st":[1,1,1]}'),
   );
+  // At the earlier, higher EC this dose would ask for confirmation.
+  await expect(page.getByText("1.25", { exact: true })).toBeVisible();
   await page
     .getByRole("button", { name: "Longer Nutrient dose" })
     .click({ clickCount: 24 });
   const stopButtons = page.getByRole("button", { name: /^Stop Nutrient/ });
 
   await page.getByRole("button", { name: "Dose Nutrient" }).click();
-  await expect(stopButtons).toHaveCount(1);
-  await expect(stopButtons).toBeInViewport({ ratio: 1 });
+  // The Stop bar also shows while the card scrolls into view.
+  await expect(async () => {
+    await expect(stopButtons).toHaveCount(1);
+    await expect(stopButtons).toBeInViewport({ ratio: 1, timeout: 1000 });
+  }).toPass({ timeout: 20_000 });
   await page
     .getByRole("button", { name: "Dose pH Up" })
     .scrollIntoViewIfNeeded();
