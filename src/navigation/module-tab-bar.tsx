@@ -45,12 +45,7 @@ export function ModuleTabBar({
             <View style={[styles.iconArea, isSelected && styles.selectedArea]}>
               <Icon name={TAB_ICONS[name]} color={color} />
             </View>
-            <AppText
-              variant="tabLabel"
-              color={color}
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.25}
-            >
+            <AppText variant="tabLabel" color={color} numberOfLines={1}>
               {t(`modules.tabs.${name}`)}
             </AppText>
           </TouchTarget>

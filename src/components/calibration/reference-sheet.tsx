@@ -1,9 +1,7 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import {
-  type PromptResult,
-  TextPromptSheet,
-} from "@/components/common/text-prompt-sheet";
+import { TextPromptSheet } from "@/components/common/text-prompt-sheet";
+import type { PromptResult } from "@/components/common/use-text-form";
 import {
   getReferenceRange,
   normalizeReference,

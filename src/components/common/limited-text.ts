@@ -1,5 +1,5 @@
 import type { TFunction } from "i18next";
-import type { PromptResult } from "./text-prompt-sheet";
+import type { PromptResult } from "./use-text-form";
 
 /** Trims `input`, and refuses it if longer than `maxLength`. An emoji outside the BMP counts once. */
 export function parseLimitedText(

@@ -1,6 +1,6 @@
 import type { TFunction } from "i18next";
 import { parseLimitedText } from "@/components/common/limited-text";
-import type { PromptResult } from "@/components/common/text-prompt-sheet";
+import type { PromptResult } from "@/components/common/use-text-form";
 import { MAX_NICKNAME_LENGTH } from "@/domain/modules/module";
 
 export function parseNickname(

@@ -28,6 +28,10 @@ export type PumpAlert = {
   isPumpOff: boolean;
 };
 
+export function isBlockingAlert(alert: PumpAlert | null): boolean {
+  return alert?.isPumpOff === false;
+}
+
 export type DosingState = {
   activeDose: ActiveDose | null;
   isStopping: boolean;
@@ -55,7 +59,7 @@ export class PumpTracker {
   /** An `info` requested before this sequence number says nothing about the pump. */
   private commandSequence = 0;
   private endPollTimeoutCount = 0;
-  /** True from a pump command until `info` shows how it ended, even after its dose is given up. */
+  /** True from a pump command until `info` shows how it ended, even after its dose is marked failed. */
   private isInfoNeeded = false;
   private canResendStop = false;
   private pollTimer: TimerHandle | undefined;
@@ -76,7 +80,7 @@ export class PumpTracker {
   }
 
   get isAlertBlocking(): boolean {
-    return this.store.getState().alert?.isPumpOff === false;
+    return isBlockingAlert(this.store.getState().alert);
   }
 
   get mayBeRunning(): boolean {
@@ -190,7 +194,7 @@ export class PumpTracker {
 
   private confirmPumpOff(): void {
     const { alert } = this.store.getState();
-    if (alert?.isPumpOff === false) {
+    if (alert && isBlockingAlert(alert)) {
       this.store.setState({ alert: { ...alert, isPumpOff: true } });
     }
     this.setActiveDose(null);

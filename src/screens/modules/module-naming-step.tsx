@@ -1,5 +1,6 @@
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { useTextForm } from "@/components/common/use-text-form";
 import { getShortId } from "@/components/modules/advertisement-view";
 import { parseNickname } from "@/components/modules/nickname-input";
 import { useAppServices } from "@/composition/services-context";
@@ -26,20 +27,11 @@ export function ModuleNamingStep({
 }: ModuleNamingStepProps): ReactElement {
   const { t } = useTranslation();
   const { pairing } = useAppServices();
-  const [text, setText] = useState("");
-  const [error, setError] = useState<string | null>(null);
-  const [isSaving, setIsSaving] = useState(false);
-
-  const saveModule = async (): Promise<void> => {
-    if (isSaving) return;
-    const result = parseNickname(text, t);
-    if ("error" in result) return setError(result.error);
-    setIsSaving(true);
-    await pairing.saveModule(result.value).then(onSaved, () => {
-      setError(t("common.saveFailed"));
-      setIsSaving(false);
-    });
-  };
+  const { fieldProps, isSaving, saveText } = useTextForm({
+    initialText: "",
+    parseText: (text) => parseNickname(text, t),
+    onSave: (nickname) => pairing.saveModule(nickname).then(onSaved),
+  });
 
   return (
     <ScreenLayout
@@ -48,7 +40,7 @@ export function ModuleNamingStep({
         <Button
           label={t("modules.scan.save")}
           isLoading={isSaving}
-          onPress={saveModule}
+          onPress={saveText}
         />
       }
     >
@@ -73,13 +65,7 @@ export function ModuleNamingStep({
         label={t("modules.nickname.label")}
         placeholder={t("modules.nickname.placeholder")}
         hint={t("modules.nickname.hint")}
-        value={text}
-        error={error}
-        onSubmitEditing={saveModule}
-        onChangeText={(nextText) => {
-          setText(nextText);
-          setError(null);
-        }}
+        {...fieldProps}
       />
     </ScreenLayout>
   );

@@ -8,7 +8,13 @@ import {
   ModuleRowActions,
 } from "@/components/modules/module-row-actions";
 import { useModuleServices } from "@/composition/services-context";
-import { AppText, Divider, Surface, spacing } from "@/design-system";
+import {
+  AppText,
+  CardTitleRow,
+  Divider,
+  Surface,
+  spacing,
+} from "@/design-system";
 import { MS_PER_MINUTE } from "@/domain/common/time";
 import { SENSORS } from "@/domain/readings/sensor";
 import { useFormatters } from "@/i18n/locale-provider";
@@ -42,12 +48,12 @@ export function SavedModuleRow(): ReactElement {
       <ModuleRowActions nickname={nickname} onAction={setSheet}>
         {(isSwiped) => (
           <Surface disabled={isSwiped} onPress={openModule} style={styles.card}>
-            <View style={styles.titleRow}>
+            <CardTitleRow>
               <AppText variant="cardTitle" style={styles.title}>
                 {nickname}
               </AppText>
               <ConnectionPill state={state} placement="list" />
-            </View>
+            </CardTitleRow>
             <AppText variant="detail" color="textSubdued">
               {t("modules.devices.summary", {
                 age: formatAge(
@@ -74,13 +80,6 @@ export function SavedModuleRow(): ReactElement {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.sm },
-  titleRow: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    justifyContent: "space-between",
-    gap: spacing.sm,
-  },
   title: { flexShrink: 1 },
   readings: {
     flexDirection: "row",

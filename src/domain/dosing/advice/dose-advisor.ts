@@ -4,6 +4,7 @@ import type {
   DoseOutcome,
   DosingService,
 } from "@/domain/dosing/dosing-service";
+import { isBlockingAlert } from "@/domain/dosing/pump-tracker";
 import type { ModuleAvailability } from "@/domain/modules/module-availability";
 import type { AppStateSource } from "@/domain/ports/device";
 import type { LiveReadings } from "@/domain/readings/live-readings";
@@ -46,9 +47,9 @@ export class DoseAdvisor {
         this.history.handleAppStateChange(isForeground),
       ),
       options.dosing.store.subscribe(({ alert }, previous) => {
-        const wasBlocking = previous.alert?.isPumpOff === false;
-        const isBlocking = alert?.isPumpOff === false;
-        if (wasBlocking && !isBlocking) this.history.recordOverrunEnd();
+        if (isBlockingAlert(previous.alert) && !isBlockingAlert(alert)) {
+          this.history.recordOverrunEnd();
+        }
       }),
     ];
   }
